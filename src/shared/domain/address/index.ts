@@ -1,0 +1,5 @@
+export * from './address';
+export * from './address-input';
+export * from './association';
+export * from './local-name';
+export * from './municipality';

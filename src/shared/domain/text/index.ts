@@ -1,0 +1,2 @@
+export * from './fold-text';
+export * from './language';
