@@ -1,0 +1,43 @@
+import type { SortStreamId } from '../streams';
+import type { Classification } from './classification';
+import { MAX_QUERY_LENGTH, searchGuide } from './search-guide';
+import type { GuideContext, SortRule } from './sort-rule';
+
+const MIN_SURE_CONFIDENCE = 0.6;
+const OPTION_COUNT = 3;
+const FALLBACK_OPTIONS: readonly SortStreamId[] = ['park', 'residual', 'pmd'];
+
+export interface PhotoAnswer {
+  verdict: 'sure' | 'unsure';
+  itemName: string;
+  streamId: SortStreamId;
+  confidence: number;
+  /** The guide's rule for a sure answer. Without one, the stream is only the helper's suggestion. */
+  rule?: SortRule;
+  /** Three different streams, the likeliest first. */
+  options: SortStreamId[];
+}
+
+export function answerPhoto(classification: Classification, context: GuideContext): PhotoAnswer {
+  const { itemName, confidence, alternatives } = classification;
+  const searchTerm = classification.searchTerm.trim().slice(0, MAX_QUERY_LENGTH);
+  const { verdict, rules } = searchGuide(searchTerm, context);
+  const isSure = searchTerm !== '' && confidence >= MIN_SURE_CONFIDENCE;
+  const rule = isSure && verdict === 'sure' ? rules[0] : undefined;
+  const streamId = rule?.streamId ?? classification.streamId;
+  const options = new Set([
+    streamId,
+    classification.streamId,
+    ...alternatives,
+    ...rules.map((found) => found.streamId),
+    ...FALLBACK_OPTIONS,
+  ]);
+  return {
+    verdict: isSure ? 'sure' : 'unsure',
+    itemName,
+    streamId,
+    confidence,
+    rule,
+    options: [...options].slice(0, OPTION_COUNT),
+  };
+}
