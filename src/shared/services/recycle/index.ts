@@ -1,0 +1,2 @@
+export * from './recycle.api';
+export * from './zipcodes.api';
