@@ -1,0 +1,3 @@
+import { defineMessages } from '../define-messages';
+
+export const calendar = defineMessages({ en: {}, nl: {}, fr: {} });
