@@ -2,7 +2,14 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
-const LAYERS_TOP_DOWN = ['app', 'src/screens', 'src/widgets', 'src/features', 'src/shared'];
+const LAYERS_TOP_DOWN = [
+  'app',
+  'src/root',
+  'src/screens',
+  'src/widgets',
+  'src/features',
+  'src/shared',
+];
 
 const upwardImports = LAYERS_TOP_DOWN.slice(1).map((layer, index) => ({
   target: layer,

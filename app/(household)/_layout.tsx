@@ -1,0 +1,3 @@
+export { HouseholdStack as default } from '@/root/root-stack';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,16 @@
+import '../global.css';
+
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { type Services, ServicesContext } from '@/shared/services';
+
+const routes = require.context('../../app', true, /\.tsx$/);
+
+export function Root({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Screen, ScreenHeader } from '@/shared/ui';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from '@/shared/services';
+
+export function useOnline(): boolean {
+  const { connectivity } = useServices();
+  return useSyncExternalStore(connectivity.subscribe, connectivity.isOnline);
+}

@@ -1,0 +1,18 @@
+import { createContext, use } from 'react';
+
+import type { Connectivity } from './connectivity';
+import type { SystemLinks } from './system-links';
+
+/** Everything outside the app, handed in by the entry point. */
+export interface Services {
+  connectivity: Connectivity;
+  systemLinks: SystemLinks;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('The entry point handed in no services.');
+  return services;
+}

@@ -1,0 +1,4 @@
+export interface SystemLinks {
+  openUrl: (url: string) => Promise<unknown>;
+  openAppSettings: () => Promise<void>;
+}

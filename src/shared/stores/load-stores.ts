@@ -1,0 +1,6 @@
+import { useProfileStore } from './profile';
+
+/** Reads what the first screen needs. */
+export async function loadStores(): Promise<void> {
+  await useProfileStore.persist.rehydrate();
+}
