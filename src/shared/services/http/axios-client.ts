@@ -1,8 +1,7 @@
 import { type AxiosInstance, type AxiosResponse, create } from 'axios';
-import { z } from 'zod';
 
 import { ServiceError, type ServiceFailure } from '../service-error';
-import { type HttpClient, type HttpRequest, HttpStatusError } from './http-client';
+import { type HttpClient, type HttpRequest, HttpStatusError, httpsUrlSchema } from './http-client';
 import { readJson } from './read-json';
 import { finalUrlOf, replySizeOf } from './transfer';
 
@@ -14,8 +13,6 @@ interface HttpClientOptions {
   /** Replaces the scheme, host and port of every request. */
   origin?: string;
 }
-
-const httpsUrlSchema = z.url({ protocol: /^https$/ });
 
 function httpsUrl(text: string): URL {
   if (httpsUrlSchema.safeParse(text).success) return new URL(text);

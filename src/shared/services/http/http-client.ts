@@ -1,11 +1,13 @@
-import type { ZodType } from 'zod';
+import { z } from 'zod';
 
 import { ServiceError } from '../service-error';
+
+export const httpsUrlSchema = z.url({ protocol: /^https$/ });
 
 export interface HttpRequest<Reply> {
   url: string;
   /** Checks the reply, which is read as JSON whatever its content type. */
-  schema: ZodType<Reply>;
+  schema: z.ZodType<Reply>;
   method?: 'GET' | 'POST';
   params?: Record<string, string | number>;
   headers?: Record<string, string>;
