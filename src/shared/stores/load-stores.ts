@@ -2,5 +2,5 @@ import { useProfileStore } from './profile';
 
 /** Reads what the first screen needs. */
 export async function loadStores(): Promise<void> {
-  await useProfileStore.persist.rehydrate();
+  await useProfileStore.load();
 }

@@ -1,22 +1,23 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { z } from 'zod';
 
 import type { Home } from '@/shared/domain/address';
-import type { Profile } from '@/shared/domain/profile';
+import { type Profile, profileSchema } from '@/shared/domain/profile';
+
+import { createStoredStore, resumeStorage } from '../storage';
 
 type Preferences = Pick<Profile, 'reminderTime' | 'language'>;
 
 /** The profile is null until onboarding is done. */
-export const useProfileStore = create(
-  persist<{ profile: Profile | null }>(() => ({ profile: null }), {
-    name: 'sortenda.profile',
-    version: 1,
-    skipHydration: true,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const useProfileStore = createStoredStore({
+  name: 'profile',
+  schema: z.object({ profile: profileSchema.nullable() }),
+  initial: { profile: null },
+});
+
+useProfileStore.subscribe(({ profile }) => {
+  if (profile) resumeStorage();
+});
 
 /** For the screens that exist only after onboarding. */
 export function useProfile(): Profile {

@@ -1,0 +1,5 @@
+export { createCacheStorage } from './cache-storage';
+export { eraseStorage, flushStorage, listRows, onErase, resumeStorage } from './disk';
+export { countSetAside, openRow, type Row } from './row';
+export { useStorageStatusStore } from './storage-status.store';
+export { createStoredStore } from './stored-store';

@@ -1,0 +1,104 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+import { diskTurns, keyOf, listRows, queueWrite } from './disk';
+import { useStorageStatusStore } from './storage-status.store';
+
+export const STORAGE_VERSION = 1;
+
+const SET_ASIDE = 'set-aside.';
+// Android cannot read back a row of 2 MB.
+const MAX_CACHE_ROW_LENGTH = 1_500_000;
+
+const envelopeSchema = z.object({ state: z.unknown(), version: z.literal(STORAGE_VERSION) });
+
+export interface RowOptions<State> {
+  /** Stored under the key `sortenda.<name>`. */
+  name: string;
+  schema: z.ZodType<State>;
+  /** A lenient schema that rescues the readable parts of a damaged row. */
+  salvage?: z.ZodType<State>;
+  /** A cache: dropped without a word when damaged, and not stored when too large. */
+  refetchable?: boolean;
+}
+
+export interface Row<State> {
+  /** Never rejects. Gives nothing for a row that is missing or unreadable. */
+  read: () => Promise<State | undefined>;
+  /** False before the row is read, and after a read that failed. */
+  isWritable: () => boolean;
+  write: (state: State) => void;
+}
+
+function encode(state: unknown): string {
+  return JSON.stringify({ state, version: STORAGE_VERSION });
+}
+
+function decode<State>(text: string, schema: z.ZodType<State>): State | undefined {
+  try {
+    return schema.parse(envelopeSchema.parse(JSON.parse(text)).state);
+  } catch {
+    return undefined;
+  }
+}
+
+export async function countSetAside(): Promise<number> {
+  const setAsideCount = (await listRows(SET_ASIDE)).length;
+  useStorageStatusStore.setState({ setAsideCount });
+  return setAsideCount;
+}
+
+async function setAside(name: string, text: string): Promise<void> {
+  const setAsideCount = (await countSetAside()) + 1;
+  await AsyncStorage.setItem(keyOf(`${SET_ASIDE}${setAsideCount}.${name}`), text);
+  useStorageStatusStore.setState({ setAsideCount });
+}
+
+async function readAndRepair<State>({
+  name,
+  schema,
+  salvage,
+  refetchable,
+}: RowOptions<State>): Promise<State | undefined> {
+  const text = await AsyncStorage.getItem(keyOf(name));
+  if (text === null) return undefined;
+  const state = decode(text, schema);
+  if (state !== undefined) return state;
+
+  if (!refetchable) await setAside(name, text);
+  const rescued = salvage && decode(text, salvage);
+  if (rescued === undefined) await AsyncStorage.removeItem(keyOf(name));
+  else await AsyncStorage.setItem(keyOf(name), encode(rescued));
+  return rescued;
+}
+
+export function openRow<State>(options: RowOptions<State>): Row<State> {
+  const { name, refetchable } = options;
+  let wasRead = false;
+
+  async function read(): Promise<State | undefined> {
+    try {
+      return await diskTurns.runExclusive(() => readAndRepair(options));
+    } catch {
+      if (!refetchable) {
+        useStorageStatusStore.setState(({ lockedRows }) => ({ lockedRows: [...lockedRows, name] }));
+      }
+      return undefined;
+    } finally {
+      wasRead = true;
+    }
+  }
+
+  function isWritable(): boolean {
+    return wasRead && !useStorageStatusStore.getState().lockedRows.includes(name);
+  }
+
+  function write(state: State): void {
+    if (!isWritable()) return;
+    const text = encode(state);
+    if (!refetchable) queueWrite('own', name, text);
+    else if (text.length <= MAX_CACHE_ROW_LENGTH) queueWrite('cache', name, text);
+  }
+
+  return { read, isWritable, write };
+}

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+interface StorageStatus {
+  /** How many damaged or newer rows are kept aside. */
+  setAsideCount: number;
+  /** Rows that could be neither read nor copied. They are left alone until the next start. */
+  lockedRows: string[];
+  /** Changes wait in memory for the next attempt. */
+  writeFailed: boolean;
+}
+
+export const useStorageStatusStore = create<StorageStatus>(() => ({
+  setAsideCount: 0,
+  lockedRows: [],
+  writeFailed: false,
+}));
