@@ -1,1 +1,2 @@
 export * from './belgian-time';
+export * from './plain-date';

@@ -1,0 +1,3 @@
+export * from './plan-reminders';
+export * from './reminder';
+export * from './reminder-setting';
