@@ -1,21 +1,41 @@
-import type { SortStreamId } from '../streams';
+import { z } from 'zod';
 
-export interface Position {
-  lat: number;
-  lng: number;
-}
+import typeNames from '@/shared/data/drop-point-types.json';
+
+import { SORT_STREAM_IDS, type SortStreamId } from '../streams';
+import { LANGUAGES, type Localized } from '../text';
+import { timetableSchema } from './timetable';
 
 export const DROP_POINT_TYPES = ['park', 'textile', 'glass', 'collection'] as const;
 
 export type DropPointType = (typeof DROP_POINT_TYPES)[number];
 
-export interface DropPoint extends Position {
-  id: string;
-  type: DropPointType;
-  name: string;
-  hours: string | null;
-  streams: SortStreamId[];
-}
+export const DROP_POINT_TYPE_NAMES: Record<DropPointType, Localized> = typeNames;
+
+const streamPartSchema = z.enum(['lamps', 'small-appliances', 'frying-oil']);
+
+export type StreamPart = z.infer<typeof streamPartSchema>;
+
+export const dropPointSchema = z.object({
+  id: z.string(),
+  type: z.enum(DROP_POINT_TYPES),
+  name: z.string(),
+  names: z.record(z.enum(LANGUAGES), z.string()).optional(),
+  lat: z.number(),
+  lng: z.number(),
+  /** With the house number. */
+  street: z.string().optional(),
+  /** With the postcode. */
+  town: z.string().optional(),
+  /** The usual week on one line. The timetable also knows seasons and holidays. */
+  hours: z.string().nullable(),
+  timetable: timetableSchema.optional(),
+  streams: z.array(z.enum(SORT_STREAM_IDS)),
+  /** Set where the point takes just these parts of a stream. */
+  only: z.array(streamPartSchema).optional(),
+});
+
+export type DropPoint = z.infer<typeof dropPointSchema>;
 
 const TYPE_BY_STREAM: Partial<Record<SortStreamId, DropPointType>> = {
   glass: 'glass',
@@ -33,4 +53,9 @@ const TYPE_BY_STREAM: Partial<Record<SortStreamId, DropPointType>> = {
 /** The kind of point that takes a stream, if the map has one. */
 export function dropPointTypeFor(streamId: SortStreamId): DropPointType | undefined {
   return TYPE_BY_STREAM[streamId];
+}
+
+/** What the address adds to the name: a container is named after its street. */
+export function addressBesideName({ name, street, town }: DropPoint): string {
+  return [street, town].filter((line) => line && line !== name).join(', ');
 }
