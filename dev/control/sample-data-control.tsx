@@ -5,6 +5,7 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 
 import { SCENARIOS, useScenarioStore } from '../scenario.store';
+import { ScheduledReminders } from './scheduled-reminders';
 
 export function SampleDataControl(): ReactElement {
   const [open, setOpen] = useState(false);
@@ -44,6 +45,7 @@ export function SampleDataControl(): ReactElement {
               ))}
             </RowGroup>
           </Section>
+          <ScheduledReminders onTap={close} />
         </Dialog>
       )}
     </View>

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { useProfileStore } from '@/shared/stores/profile';
 
+import { useUpkeep } from './use-upkeep';
+
 const screenOptions = { headerShown: false };
 
 export function RootStack(): ReactElement {
@@ -20,5 +22,6 @@ export function RootStack(): ReactElement {
 }
 
 export function HouseholdStack(): ReactElement {
+  useUpkeep();
   return <Stack screenOptions={screenOptions} />;
 }

@@ -1,16 +1,20 @@
 import '../global.css';
 
+import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { type Services, ServicesContext } from '@/shared/services';
+import { queryClient } from '@/shared/stores/query-client';
 
 const routes = require.context('../../app', true, /\.tsx$/);
 
 export function Root({ services }: { services: Services }): ReactElement {
   return (
     <ServicesContext value={services}>
-      <ExpoRoot context={routes} />
+      <QueryClientProvider client={queryClient}>
+        <ExpoRoot context={routes} />
+      </QueryClientProvider>
     </ServicesContext>
   );
 }

@@ -1,10 +1,18 @@
 import { createContext, use } from 'react';
 
+import type { BackgroundRefresh } from './background-refresh';
 import type { Connectivity } from './connectivity';
+import type { FileSharing } from './file-sharing';
+import type { ReminderScheduler } from './reminder-scheduler';
+import type { ScheduleSource } from './schedule-source';
 import type { SystemLinks } from './system-links';
 
 /** Everything outside the app, handed in by the entry point. */
 export interface Services {
+  scheduleSource: ScheduleSource;
+  reminderScheduler: ReminderScheduler;
+  backgroundRefresh: BackgroundRefresh;
+  fileSharing: FileSharing;
   connectivity: Connectivity;
   systemLinks: SystemLinks;
 }

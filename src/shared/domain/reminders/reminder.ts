@@ -1,4 +1,4 @@
-import type { Collection } from '../schedule';
+import { type Collection, roundKey } from '../schedule';
 
 export interface Reminder {
   /** `put-out` is the extra nudge for bags that go out on the collection evening itself. */
@@ -23,7 +23,5 @@ export type NotificationKind = Reminder['kind'] | 'closing' | 'test';
 /** The same for a round whatever its time, language or source, so that renewing replaces it. */
 export function notificationId(collection: Collection | null, kind: NotificationKind): string {
   if (!collection) return kind;
-  const { date, streamId, id } = collection;
-  if (kind === 'put-out') return `${kind}.${date}`;
-  return `${kind}.${date}.${streamId === 'other' ? id : streamId}`;
+  return `${kind}.${kind === 'put-out' ? collection.date : roundKey(collection)}`;
 }

@@ -37,3 +37,8 @@ export interface Schedule {
   /** Set when the dates are derived from a pattern, so that holidays or bags can be missing. */
   officialCalendarUrl?: string;
 }
+
+/** Names a round the same whether it is published or the household's own. */
+export function roundKey({ id, date, streamId }: Collection): string {
+  return streamId === 'other' ? id : `${date}-${streamId}`;
+}

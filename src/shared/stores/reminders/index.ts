@@ -1,0 +1,2 @@
+export * from './reminder-settings.store';
+export * from './reminder-status.store';

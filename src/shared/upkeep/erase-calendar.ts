@@ -1,0 +1,15 @@
+import type { Services } from '@/shared/services';
+import { queryClient } from '@/shared/stores/query-client';
+
+import { renewalTurns } from './renew-reminders';
+
+/**
+ * Erases what the calendar keeps outside storage. Call it after `eraseStorage`: without a profile,
+ * nothing starts a refresh or sets a reminder again.
+ */
+export async function eraseCalendar(services: Services): Promise<void> {
+  queryClient.clear();
+  await renewalTurns.runExclusive(services.reminderScheduler.cancelAll);
+  await services.backgroundRefresh.stop();
+  services.fileSharing.removeFiles();
+}
