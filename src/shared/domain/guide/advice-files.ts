@@ -5,6 +5,7 @@ import food from '@/shared/data/guide/advice/food.json';
 import garden from '@/shared/data/guide/advice/garden.json';
 import hazardous from '@/shared/data/guide/advice/hazardous.json';
 import household from '@/shared/data/guide/advice/household.json';
+import leisure from '@/shared/data/guide/advice/leisure.json';
 import packaging from '@/shared/data/guide/advice/packaging.json';
 import pets from '@/shared/data/guide/advice/pets.json';
 import textile from '@/shared/data/guide/advice/textile.json';
@@ -17,6 +18,7 @@ export const ADVICE_FILES: readonly object[] = [
   garden,
   hazardous,
   household,
+  leisure,
   packaging,
   pets,
   textile,

@@ -1,14 +1,18 @@
 import highlights from '@/shared/data/guide/highlights.json';
 
 import type { CategoryId } from '../categories';
-import { findItem, listItems } from '../guide';
+import { findItem, listItems, type ItemState } from '../guide';
 import { foldText } from '../text';
 import { findMarkRule } from './marks';
 import { toSortRule, type GuideContext, type SortRule } from './sort-rule';
 
-export function findRule(id: string, context: GuideContext): SortRule | undefined {
+export function findRule(
+  id: string,
+  context: GuideContext,
+  state?: ItemState,
+): SortRule | undefined {
   const item = findItem(id);
-  return item ? toSortRule(item, context) : findMarkRule(id, context);
+  return item ? toSortRule(item, context, state) : findMarkRule(id, context);
 }
 
 /** In alphabetical order. */

@@ -1,6 +1,7 @@
 import marks from '@/shared/data/marks.json';
 
 import type { CategoryId } from '../categories';
+import type { Searchable } from '../search';
 import type { SortStreamId } from '../streams';
 import type { Localized } from '../text';
 import type { GuideContext, SortRule } from './sort-rule';
@@ -24,13 +25,15 @@ export interface Mark {
 interface StoredMark extends Localized<string[]> {
   group: MarkGroup;
   code?: string;
+  /** Other abbreviations printed with a material code's number. */
+  aliases?: string[];
   meaning: Localized;
   bin?: { streamId: SortStreamId; category: CategoryId };
 }
 
-export const MARKS = marks as Record<MarkId, StoredMark>;
+const MARKS = marks as Record<MarkId, StoredMark>;
 
-export function toMark(id: MarkId, { language }: GuideContext): Mark {
+function toMark(id: MarkId, { language }: GuideContext): Mark {
   const { group, code, meaning, bin, [language]: terms } = MARKS[id];
   return {
     id,
@@ -48,7 +51,7 @@ export function listMarks(context: GuideContext): Mark[] {
     .map((id) => toMark(id, context));
 }
 
-export function isMarkId(id: string): id is MarkId {
+function isMarkId(id: string): id is MarkId {
   return Object.hasOwn(MARKS, id);
 }
 
@@ -68,4 +71,30 @@ export function findMarkRule(id: string, context: GuideContext): SortRule | unde
     checkLocally: false,
     otherOutcomes: [],
   };
+}
+
+export function findMark(id: string, context: GuideContext): Mark | undefined {
+  return isMarkId(id) ? toMark(id, context) : undefined;
+}
+
+function codeTerms({ group, code, aliases = [] }: StoredMark): string[] {
+  if (!code) return [];
+  if (group !== 'material') return [code];
+  const number = parseInt(code, 10);
+  return [
+    code,
+    code.replace('C/', ''),
+    ...[...aliases, 'code'].map((alias) => `${number} ${alias}`),
+  ];
+}
+
+export function searchableMarks(): Searchable[] {
+  return Object.entries(MARKS).map(([id, mark]) => ({
+    id,
+    nl: mark.nl,
+    fr: mark.fr,
+    en: [...mark.en, ...codeTerms(mark)],
+    states: [],
+    hazard: mark.group === 'hazard',
+  }));
 }

@@ -1,35 +1,48 @@
-import MiniSearch from 'minisearch';
-
-import { lazy, listItems, type GuideItem } from '../guide';
-import { foldText, LANGUAGES } from '../text';
-import type { Mark } from './marks';
-import { toSortRule, type GuideContext, type SortRule } from './sort-rule';
+import { casesOf, lazy, listItems } from '../guide';
+import { buildIndex, search, type Searchable, type SearchIndex, type Verdict } from '../search';
+import { findRule } from './browse';
+import { findMark, searchableMarks, type Mark } from './marks';
+import type { GuideContext, SortRule } from './sort-rule';
 
 export const MAX_QUERY_LENGTH = 200;
 
 export interface SearchResult {
-  verdict: 'sure' | 'unsure' | 'none';
+  verdict: Verdict;
   /** A handful, best first. With a sure verdict the first is the answer. */
   rules: SortRule[];
   /** Marks that the query names and that say nothing about the bin. */
   marks: Mark[];
 }
 
-const guideIndex = lazy(() => {
-  const index = new MiniSearch({
-    fields: ['text'],
-    storeFields: ['text', 'item'],
-  });
-  const terms = listItems().flatMap((item) =>
-    LANGUAGES.flatMap((language) => item[language]).map((term) => ({ text: foldText(term), item })),
-  );
-  index.addAll(terms.map((term, id) => ({ ...term, id })));
-  return index;
-});
+export function listSearchables(): Searchable[] {
+  const items = listItems().map((item) => ({
+    ...item,
+    states: casesOf(item).flatMap(({ state }) => state ?? []),
+  }));
+  return [...items, ...searchableMarks()];
+}
+
+const guideIndex = lazy(() => buildIndex(listSearchables()));
 
 /** Builds the index ahead of the first search. */
 export function prepareSearch(): void {
   guideIndex();
+}
+
+export function searchIn(index: SearchIndex, query: string, context: GuideContext): SearchResult {
+  const { verdict, hits } = search(index, query, {
+    language: context.language,
+    streamOf: ({ id, state }) => findRule(id, context, state)?.streamId,
+  });
+  const rules = hits.flatMap(({ id, state }) => findRule(id, context, state) ?? []);
+  const marks = hits
+    .flatMap(({ id }) => findMark(id, context) ?? [])
+    .filter((mark) => !mark.streamId);
+  if (verdict !== 'sure') return { verdict, rules, marks };
+  // The Green Dot is found for certain, but that settles no bin.
+  return marks[0] && marks[0].id === hits[0]?.id
+    ? { verdict: 'unsure', rules: [], marks: [marks[0]] }
+    : { verdict, rules, marks: [] };
 }
 
 /** Throws a RangeError for a query longer than MAX_QUERY_LENGTH. */
@@ -37,11 +50,5 @@ export function searchGuide(query: string, context: GuideContext): SearchResult 
   if (query.length > MAX_QUERY_LENGTH) {
     throw new RangeError(`A query has at most ${MAX_QUERY_LENGTH} characters.`);
   }
-  const text = foldText(query);
-  const hits = guideIndex().search(text, { prefix: true, combineWith: 'AND' });
-  const exact = hits.filter((hit) => hit.text === text);
-  const items = [...new Set([...exact, ...hits].map((hit) => hit.item as GuideItem))];
-  const rules = items.slice(0, 5).map((item) => toSortRule(item, context));
-  if (rules.length === 0) return { verdict: 'none', rules, marks: [] };
-  return { verdict: exact.length > 0 ? 'sure' : 'unsure', rules, marks: [] };
+  return searchIn(guideIndex(), query, context);
 }

@@ -1,0 +1,53 @@
+import words from '@/shared/data/guide/words.json';
+
+import { lazy, type ItemState } from '../guide';
+import { stem, tokenize } from './stem';
+
+/** What a query can say about an item: one of its states, or something that overrules them. */
+export type Trait = ItemState | 'compostable' | 'oversize';
+
+/**
+ * `filler` means nothing, and `weak` (colours, rooms, shops) only as part of an item's term.
+ * `about`, `with` and `not` tie the next words to the item. A `container` takes its bin from
+ * what it held. Any other word is a `noun`; the few that are listed look like another role's.
+ */
+export type Role = keyof typeof words.roles | 'trait';
+
+export interface Meaning {
+  role: Role;
+  trait?: Trait;
+}
+
+export const LONGEST_PHRASE = 5;
+
+const INFLECTED_ROLES: readonly Role[] = ['weak', 'container', 'trait'];
+
+const FUNCTION_ROLES: readonly Role[] = ['filler', 'about', 'with', 'not'];
+
+const lexicon = lazy(() => {
+  const byText = new Map<string, Meaning>();
+  const byStem = new Map<string, Meaning>();
+  const add = (lists: Record<string, string>, meaning: Meaning): void => {
+    for (const entry of Object.values(lists).flatMap((list) => list.split(','))) {
+      const text = tokenize(entry).join(' ');
+      byText.set(text, meaning);
+      if (INFLECTED_ROLES.includes(meaning.role)) byStem.set(stem(text), meaning);
+    }
+  };
+  for (const [role, lists] of Object.entries(words.roles)) add(lists, { role: role as Role });
+  for (const [trait, lists] of Object.entries(words.traits)) {
+    add(lists, { role: 'trait', trait: trait as Trait });
+  }
+  return { byText, byStem };
+});
+
+/** The meaning of a folded word or phrase, if it is more than an item's name. */
+export function meaningOf(text: string): Meaning | undefined {
+  const { byText, byStem } = lexicon();
+  return byText.get(text) ?? byStem.get(stem(text));
+}
+
+/** Articles, prepositions and the like, which the index leaves out. */
+export function isFunctionWord(text: string): boolean {
+  return FUNCTION_ROLES.includes(lexicon().byText.get(text)?.role ?? 'noun');
+}

@@ -1,0 +1,51 @@
+import { LANGUAGES, type Language } from '../text';
+import type { Trait } from './lexicon';
+import { lookUp, type LookUp } from './look-up';
+import { readWords, traitsIn, type Word } from './read-words';
+import type { SearchIndex } from './search-index';
+import { stem, tokenize } from './stem';
+import { isMaterial } from './traits';
+
+export interface Query extends LookUp {
+  folded: string;
+  /** The language that the query is written in, which need not be the app's. */
+  language: Language;
+  head?: Word;
+  traits: Trait[];
+}
+
+export function isThing({ role }: Word): boolean {
+  return role === 'noun' || role === 'container';
+}
+
+/** The word that names the thing: "gsm hoesje" is a hoesje, and "coque de gsm" a coque. */
+export function headOf(words: readonly Word[], language: Language): Word | undefined {
+  const things = words.filter((word) => isThing(word) || isMaterial(word.trait));
+  const [first] = things;
+  if (language === 'fr') return first;
+  // Dutch puts a container before what it holds: "plastic fles javel".
+  const opener = things.find(isThing);
+  if (language === 'nl' && opener?.role === 'container' && opener.clause === first?.clause)
+    return opener;
+  return things.findLast((word) => word.clause === first?.clause);
+}
+
+function detectLanguage(stems: string[], preferred: Language, index: SearchIndex): Language {
+  const known = (language: Language): number =>
+    stems.filter((key) => index.vocabulary[language].has(key)).length;
+  return LANGUAGES.reduce((best, next) => (known(next) > known(best) ? next : best), preferred);
+}
+
+export function readQuery(text: string, appLanguage: Language, index: SearchIndex): Query {
+  const found = lookUp(readWords(text), index);
+  const tokens = tokenize(text);
+  const stems = [...tokens.map(stem), ...found.words.map((word) => word.stem)];
+  const language = detectLanguage(stems, appLanguage, index);
+  return {
+    ...found,
+    folded: tokens.join(' '),
+    language,
+    head: headOf(found.words, language),
+    traits: traitsIn(text, found.words),
+  };
+}
