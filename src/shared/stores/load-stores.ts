@@ -2,11 +2,13 @@ import { loadCalendarCache } from './calendar-cache';
 import { useOwnDaysStore } from './own-days';
 import { useProfileStore } from './profile';
 import { useReminderSettingsStore } from './reminders';
+import { loadRewards } from './rewards';
 
 /** Reads what the first screen needs. */
 export async function loadStores(): Promise<void> {
   await Promise.all([
     useProfileStore.load(),
+    loadRewards(),
     loadCalendarCache(),
     useOwnDaysStore.load(),
     useReminderSettingsStore.load(),

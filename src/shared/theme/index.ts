@@ -1,1 +1,2 @@
+export * from './metals';
 export * from './tokens';

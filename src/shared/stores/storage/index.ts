@@ -1,5 +1,6 @@
 export { createCacheStorage } from './cache-storage';
 export { eraseStorage, flushStorage, listRows, onErase, resumeStorage } from './disk';
+export { readableItems } from './readable-items';
 export { countSetAside, openRow, type Row } from './row';
 export { useStorageStatusStore } from './storage-status.store';
 export { createStoredStore } from './stored-store';

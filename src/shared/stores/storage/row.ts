@@ -18,6 +18,8 @@ export interface RowOptions<State> {
   schema: z.ZodType<State>;
   /** A lenient schema that rescues the readable parts of a damaged row. */
   salvage?: z.ZodType<State>;
+  /** Gives the stored form, where `schema` transforms what it reads. */
+  pack?: (state: State) => unknown;
   /** A cache: dropped without a word when damaged, and not stored when too large. */
   refetchable?: boolean;
 }
@@ -30,8 +32,8 @@ export interface Row<State> {
   write: (state: State) => void;
 }
 
-function encode(state: unknown): string {
-  return JSON.stringify({ state, version: STORAGE_VERSION });
+function encode<State>(state: State, { pack }: RowOptions<State>): string {
+  return JSON.stringify({ state: pack ? pack(state) : state, version: STORAGE_VERSION });
 }
 
 function decode<State>(text: string, schema: z.ZodType<State>): State | undefined {
@@ -54,12 +56,8 @@ async function setAside(name: string, text: string): Promise<void> {
   useStorageStatusStore.setState({ setAsideCount });
 }
 
-async function readAndRepair<State>({
-  name,
-  schema,
-  salvage,
-  refetchable,
-}: RowOptions<State>): Promise<State | undefined> {
+async function readAndRepair<State>(options: RowOptions<State>): Promise<State | undefined> {
+  const { name, schema, salvage, refetchable } = options;
   const text = await AsyncStorage.getItem(keyOf(name));
   if (text === null) return undefined;
   const state = decode(text, schema);
@@ -68,8 +66,13 @@ async function readAndRepair<State>({
   if (!refetchable) await setAside(name, text);
   const rescued = salvage && decode(text, salvage);
   if (rescued === undefined) await AsyncStorage.removeItem(keyOf(name));
-  else await AsyncStorage.setItem(keyOf(name), encode(rescued));
+  else await AsyncStorage.setItem(keyOf(name), encode(rescued, options));
   return rescued;
+}
+
+function setLocked(name: string, locked: boolean): void {
+  const others = useStorageStatusStore.getState().lockedRows.filter((row) => row !== name);
+  useStorageStatusStore.setState({ lockedRows: locked ? [...others, name] : others });
 }
 
 export function openRow<State>(options: RowOptions<State>): Row<State> {
@@ -78,11 +81,11 @@ export function openRow<State>(options: RowOptions<State>): Row<State> {
 
   async function read(): Promise<State | undefined> {
     try {
-      return await diskTurns.runExclusive(() => readAndRepair(options));
+      const state = await diskTurns.runExclusive(() => readAndRepair(options));
+      setLocked(name, false);
+      return state;
     } catch {
-      if (!refetchable) {
-        useStorageStatusStore.setState(({ lockedRows }) => ({ lockedRows: [...lockedRows, name] }));
-      }
+      setLocked(name, !refetchable);
       return undefined;
     } finally {
       wasRead = true;
@@ -95,7 +98,7 @@ export function openRow<State>(options: RowOptions<State>): Row<State> {
 
   function write(state: State): void {
     if (!isWritable()) return;
-    const text = encode(state);
+    const text = encode(state, options);
     if (!refetchable) queueWrite('own', name, text);
     else if (text.length <= MAX_CACHE_ROW_LENGTH) queueWrite('cache', name, text);
   }

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getCategory } from '@/shared/domain/categories';
+import type { ChallengeStatus } from '@/shared/domain/rewards';
+import { useLanguage } from '@/shared/i18n';
+import { ProgressBar, Text } from '@/shared/ui';
+
+import { Medal } from '../medal';
+
+export function useProgressText(): (challenge: ChallengeStatus) => string {
+  const { t } = useTranslation('rewards');
+  const language = useLanguage();
+  return ({ category, progress, target }) =>
+    t('challenges.progress', { category: getCategory(category).label[language], progress, target });
+}
+
+export function ChallengeProgress({ challenge }: { challenge: ChallengeStatus }): ReactElement {
+  const language = useLanguage();
+  const describeProgress = useProgressText();
+  const { title, progress, target, colour, unlockedAt } = challenge;
+  return (
+    <View className="flex-row items-center gap-3">
+      <Medal design={challenge} size={48} locked={!unlockedAt} share={progress / target} />
+      <View className="flex-1">
+        <Text variant="label">{title[language]}</Text>
+        <Text variant="caption" tone="muted" className="mb-2">
+          {describeProgress(challenge)}
+        </Text>
+        <ProgressBar label={title[language]} value={progress} max={target} colour={colour} />
+      </View>
+    </View>
+  );
+}

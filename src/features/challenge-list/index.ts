@@ -1,0 +1,3 @@
+export * from './challenge-list';
+export * from './challenge-progress';
+export * from './open-guide';

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import type { CategoryId } from '@/shared/domain/categories';
+
+export function openGuide(category: CategoryId): void {
+  router.push({ pathname: '/guide/[category]', params: { category } });
+}

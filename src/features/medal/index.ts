@@ -1,0 +1,3 @@
+export * from './level-design';
+export * from './medal';
+export { spokes } from './medal-shapes';

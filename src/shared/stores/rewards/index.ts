@@ -1,0 +1,3 @@
+export { useHistoryStore } from './history.store';
+export * from './ledger';
+export * from './rewards.store';
