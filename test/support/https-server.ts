@@ -45,7 +45,12 @@ export function serveHttps({ trusted = true } = {}) {
   let listener;
   let handler;
   let distrust;
-  const server = { requests: [], answer: (next) => (handler = next) };
+  const server = {
+    requests: [],
+    answer(next) {
+      handler = next;
+    },
+  };
 
   async function respond(incoming, response) {
     const { method, headers, url } = incoming;
