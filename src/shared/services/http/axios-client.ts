@@ -1,7 +1,8 @@
 import { type AxiosInstance, type AxiosResponse, create } from 'axios';
 
 import { ServiceError, type ServiceFailure } from '../service-error';
-import { type HttpClient, type HttpRequest, HttpStatusError, httpsUrlSchema } from './http-client';
+import { type HttpClient, type HttpRequest, HttpStatusError } from './http-client';
+import { httpsUrl } from './https-url';
 import { readJson } from './read-json';
 import { finalUrlOf, replySizeOf } from './transfer';
 
@@ -12,11 +13,6 @@ interface HttpClientOptions {
   userAgent: string;
   /** Replaces the scheme, host and port of every request. */
   origin?: string;
-}
-
-function httpsUrl(text: string): URL {
-  if (httpsUrlSchema.safeParse(text).success) return new URL(text);
-  throw new ServiceError('misconfigured', `Refused "${text}": only https URLs are allowed`);
 }
 
 function atOrigin(url: URL, origin: string | undefined): URL {

@@ -1,13 +1,11 @@
-import { z } from 'zod';
+import type { ZodType } from 'zod';
 
 import { ServiceError } from '../service-error';
-
-export const httpsUrlSchema = z.url({ protocol: /^https$/ });
 
 export interface HttpRequest<Reply> {
   url: string;
   /** Checks the reply, which is read as JSON whatever its content type. */
-  schema: z.ZodType<Reply>;
+  schema: ZodType<Reply>;
   method?: 'GET' | 'POST';
   params?: Record<string, string | number>;
   headers?: Record<string, string>;

@@ -1,1 +1,3 @@
 export * from './http-client';
+export * from './https-url';
+export * from './read-json';

@@ -3,8 +3,7 @@ import { z } from 'zod';
 import type { Classification } from '@/shared/domain/sorting';
 import { SORT_STREAM_IDS } from '@/shared/domain/streams';
 
-import { hasStatus, type HttpClient } from '../http';
-import { readJson } from '../http/read-json';
+import { hasStatus, type HttpClient, httpsUrl, readJson } from '../http';
 import { ServiceError } from '../service-error';
 import { ALTERNATIVE_COUNT, chatRequest, MAX_NAME_LENGTH } from './chat-request';
 import type { SortClassifier } from './sort-classifier';
@@ -51,11 +50,12 @@ const answerSchema = z
     }),
   );
 
+/** Throws if the base URL is not https. */
 export function createChatClassifier(
   http: HttpClient,
   { baseUrl, model, apiKey }: ChatEndpoint,
 ): SortClassifier {
-  const url = new URL(baseUrl);
+  const url = httpsUrl(baseUrl);
   url.pathname = url.pathname.replace(/(?:\/v1)?\/*$/, '/v1/chat/completions');
 
   return {

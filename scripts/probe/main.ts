@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { createHttpClient } from '@/shared/services/http/axios-client';
+import { userAgentFor } from '@/shared/services/http/user-agent';
+
+import { calendar } from './calendar';
+import { readCommandLine } from './command';
+import { describeFailure } from './failure';
+import { readOptions } from './input';
+import { photo } from './photo';
+import { sort } from './sort';
+import { version } from '../../package.json';
+
+const COMMANDS = new Map(Object.entries({ calendar, sort, photo }));
+
+const USAGE = `Usage: npm run -s probe -- COMMAND [--origin URL] [--now ISO]
+  calendar --postcode 9000 --street Veldstraat --number 12A
+  sort < lines of {"query", "postcode", "language"}
+  photo --postcode 9000 [--language nl] FILE.jpg...`;
+
+const nowSchema = z
+  .union(
+    [z.iso.datetime({ offset: true }), z.iso.date()],
+    'must be a date, or an instant such as 2027-03-01T10:00:00Z',
+  )
+  .transform((text) => new Date(text))
+  .default(() => new Date());
+
+async function main(): Promise<void> {
+  const { name, options, files } = readCommandLine();
+  const command = COMMANDS.get(name);
+  if (!command) throw new Error(USAGE);
+
+  const userAgent = userAgentFor(version, process.env.EXPO_PUBLIC_CONTACT);
+  await command({
+    options,
+    files,
+    ...readOptions({ now: nowSchema }, options),
+    http: createHttpClient({ userAgent, origin: options.origin }),
+    print: (result) => console.log(JSON.stringify(result)),
+  });
+}
+
+main().catch((error: unknown) => {
+  console.error(describeFailure(error));
+  process.exitCode = 1;
+});
