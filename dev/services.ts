@@ -1,8 +1,12 @@
 import type { Services } from '@/shared/services';
 
+import { inScenario } from './scenario.store';
 import { idleBackgroundRefresh } from './stand-ins/background-refresh';
 import { scenarioConnectivity } from './stand-ins/connectivity';
+import { DrawnMap } from './stand-ins/drawn-map/drawn-map';
+import { sampleDropPointSource } from './stand-ins/drop-point-source';
 import { devFileSharing } from './stand-ins/file-sharing';
+import { sampleLocator } from './stand-ins/locator';
 import { scenarioReminderScheduler } from './stand-ins/reminder-scheduler';
 import { sampleScheduleSource } from './stand-ins/schedule-source';
 import { browserSystemLinks } from './stand-ins/system-links';
@@ -13,5 +17,10 @@ export const devServices: Services = {
   backgroundRefresh: idleBackgroundRefresh,
   fileSharing: devFileSharing,
   connectivity: scenarioConnectivity,
+  dropPointSource: sampleDropPointSource,
+  locator: sampleLocator,
+  get MapView() {
+    return inScenario('no-keys') ? null : DrawnMap;
+  },
   systemLinks: browserSystemLinks,
 };

@@ -2,9 +2,12 @@ import Constants from 'expo-constants';
 
 import { expoBackgroundRefresh } from './background-refresh/expo-background-refresh';
 import { createNetInfoConnectivity } from './connectivity/net-info-connectivity';
+import { createPublicDropPointSource } from './drop-point-source/public-drop-point-source';
 import { expoFileSharing } from './file-sharing/expo-file-sharing';
 import { createHttpClient } from './http/axios-client';
 import { userAgentFor } from './http/user-agent';
+import { expoLocator } from './locator/expo-locator';
+import { configuredMapView } from './map-view/configured-map-view';
 import { createExpoReminderScheduler } from './reminder-scheduler/expo-reminder-scheduler';
 import { createPublicScheduleSource } from './schedule-source/public-schedule-source';
 import type { Services } from './services';
@@ -20,6 +23,12 @@ export function createProductionServices(): Services {
     backgroundRefresh: expoBackgroundRefresh,
     fileSharing: expoFileSharing,
     connectivity: createNetInfoConnectivity(),
+    dropPointSource: createPublicDropPointSource(http),
+    locator: expoLocator,
+    MapView: configuredMapView({
+      ios: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
+      android: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
+    }),
     systemLinks: expoSystemLinks,
   };
 }

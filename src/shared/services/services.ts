@@ -2,7 +2,10 @@ import { createContext, use } from 'react';
 
 import type { BackgroundRefresh } from './background-refresh';
 import type { Connectivity } from './connectivity';
+import type { DropPointSource } from './drop-point-source';
 import type { FileSharing } from './file-sharing';
+import type { Locator } from './locator';
+import type { MapView } from './map-view';
 import type { ReminderScheduler } from './reminder-scheduler';
 import type { ScheduleSource } from './schedule-source';
 import type { SystemLinks } from './system-links';
@@ -14,6 +17,10 @@ export interface Services {
   backgroundRefresh: BackgroundRefresh;
   fileSharing: FileSharing;
   connectivity: Connectivity;
+  dropPointSource: DropPointSource;
+  locator: Locator;
+  /** Null in a build without a Maps key. */
+  MapView: MapView | null;
   systemLinks: SystemLinks;
 }
 

@@ -1,4 +1,5 @@
 import { loadCalendarCache } from './calendar-cache';
+import { forgetPointsAfterMove } from './drop-points';
 import { useOwnDaysStore } from './own-days';
 import { useProfileStore } from './profile';
 import { useReminderSettingsStore } from './reminders';
@@ -13,4 +14,5 @@ export async function loadStores(): Promise<void> {
     useOwnDaysStore.load(),
     useReminderSettingsStore.load(),
   ]);
+  useProfileStore.subscribe(forgetPointsAfterMove);
 }

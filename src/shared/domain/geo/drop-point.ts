@@ -37,6 +37,8 @@ export const dropPointSchema = z.object({
 
 export type DropPoint = z.infer<typeof dropPointSchema>;
 
+export type NearbyPoint = DropPoint & { km: number };
+
 const TYPE_BY_STREAM: Partial<Record<SortStreamId, DropPointType>> = {
   glass: 'glass',
   textile: 'textile',
@@ -53,9 +55,4 @@ const TYPE_BY_STREAM: Partial<Record<SortStreamId, DropPointType>> = {
 /** The kind of point that takes a stream, if the map has one. */
 export function dropPointTypeFor(streamId: SortStreamId): DropPointType | undefined {
   return TYPE_BY_STREAM[streamId];
-}
-
-/** What the address adds to the name: a container is named after its street. */
-export function addressBesideName({ name, street, town }: DropPoint): string {
-  return [street, town].filter((line) => line && line !== name).join(', ');
 }

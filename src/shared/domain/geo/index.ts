@@ -1,4 +1,6 @@
 export * from './accepted-waste';
+export * from './coverage';
+export * from './directions';
 export * from './drop-point';
 export * from './listing';
 export * from './map-frame';
@@ -7,3 +9,4 @@ export * from './point-filter';
 export * from './point-lists';
 export * from './position';
 export * from './timetable';
+export * from './whereabouts';

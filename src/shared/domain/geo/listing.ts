@@ -1,4 +1,4 @@
-import { DROP_POINT_TYPE_NAMES, type DropPoint } from './drop-point';
+import { DROP_POINT_TYPE_NAMES, type DropPoint, type DropPointType } from './drop-point';
 import type { Position } from './position';
 import { readableName } from './readable-name';
 
@@ -38,6 +38,10 @@ export interface Listing extends Position, Partial<Pick<DropPoint, 'name' | 'nam
   houseNumber?: string;
   postcode?: string;
   city?: string;
+}
+
+export function typeOfFacility(facility: Facility): DropPointType {
+  return FACILITIES[facility].type;
 }
 
 function addressLine(...parts: (string | undefined)[]): string | undefined {

@@ -1,4 +1,4 @@
-import { nearestFirst, type Position, type WithDistance } from './position';
+import { nearestFirst, type Position } from './position';
 
 export const MAX_MARKERS = 60;
 
@@ -8,7 +8,7 @@ const TOWN_RADIUS_KM = 4;
 const MARGIN = 1.3;
 
 /** Wide enough for the nearest point, and for the next few if they are in town. */
-export function radiusToShow(nearest: readonly WithDistance<Position>[]): number {
+export function radiusToShow(nearest: readonly { km: number }[]): number {
   const inView = nearest
     .slice(0, POINTS_IN_VIEW)
     .filter(({ km }, rank) => rank === 0 || km <= TOWN_RADIUS_KM);

@@ -5,7 +5,9 @@ import {
   type DropPoint,
   type DropPointType,
   dropPointTypeFor,
+  type NearbyPoint,
 } from './drop-point';
+import { haversineKm, nearestFirst, type Position } from './position';
 
 export interface PointFilter {
   type?: DropPointType;
@@ -23,6 +25,19 @@ export function readPointFilter(link: { type?: unknown; stream?: unknown }): Poi
   };
 }
 
-export function matchesFilter(point: DropPoint, { type, streamId }: PointFilter): boolean {
+function matches(point: DropPoint, { type, streamId }: PointFilter): boolean {
   return (!type || point.type === type) && (!streamId || takesStream(point, streamId));
+}
+
+/** The points that pass the filter, nearest first. */
+export function listNearby(
+  points: readonly DropPoint[],
+  origin: Position,
+  filter: PointFilter = {},
+): NearbyPoint[] {
+  const matching = points.filter((point) => matches(point, filter));
+  return nearestFirst(matching, origin).map((point) => ({
+    ...point,
+    km: haversineKm(origin, point),
+  }));
 }

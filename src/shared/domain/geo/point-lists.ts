@@ -12,7 +12,8 @@ export const MAX_SAVED_BYTES = 1_000_000;
 /** What one feed last gave, nearest to the home municipality's centre first. */
 export const pointListSchema = z.object({
   feedId: z.string(),
-  fetchedAt: z.iso.datetime(),
+  /** In milliseconds. */
+  fetchedAt: z.int().positive(),
   points: z.array(dropPointSchema),
 });
 

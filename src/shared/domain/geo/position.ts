@@ -10,8 +10,6 @@ export interface Box {
   east: number;
 }
 
-export type WithDistance<Point> = Point & { km: number };
-
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -35,17 +33,6 @@ export function nearestFirst<Point extends Position>(
     .map((point) => ({ point, km: haversineKm(origin, point) }))
     .sort((first, second) => first.km - second.km)
     .map(({ point }) => point);
-}
-
-/** Nearest first, each with its distance. */
-export function measuredFrom<Point extends Position>(
-  points: readonly Point[],
-  origin: Position,
-): WithDistance<Point>[] {
-  return nearestFirst(points, origin).map((point) => ({
-    ...point,
-    km: haversineKm(origin, point),
-  }));
 }
 
 export function boxAround({ lat, lng }: Position, radiusKm: number): Box {

@@ -1,0 +1,2 @@
+export * from './use-whereabouts';
+export * from './whereabouts-note';
