@@ -8,15 +8,17 @@ import { readCommandLine } from './command';
 import { describeFailure } from './failure';
 import { readOptions } from './input';
 import { photo } from './photo';
+import { points } from './points';
 import { sort } from './sort';
 import { version } from '../../package.json';
 
-const COMMANDS = new Map(Object.entries({ calendar, sort, photo }));
+const COMMANDS = new Map(Object.entries({ calendar, sort, photo, points }));
 
 const USAGE = `Usage: npm run -s probe -- COMMAND [--origin URL] [--now ISO]
   calendar --postcode 9000 --street Veldstraat --number 12A
   sort < lines of {"query", "postcode", "language"}
-  photo --postcode 9000 [--language nl] FILE.jpg...`;
+  photo --postcode 9000 [--language nl] FILE.jpg...
+  points --postcode 2000`;
 
 const nowSchema = z
   .union(
