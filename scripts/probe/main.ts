@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { createHttpClient } from '@/shared/services/http/axios-client';
@@ -21,11 +22,9 @@ const USAGE = `Usage: npm run -s probe -- COMMAND [--origin URL] [--now ISO]
   points --postcode 2000`;
 
 const nowSchema = z
-  .union(
-    [z.iso.datetime({ offset: true }), z.iso.date()],
-    'must be a date, or an instant such as 2027-03-01T10:00:00Z',
-  )
-  .transform((text) => new Date(text))
+  .string()
+  .transform((text) => parseISO(text))
+  .pipe(z.date('is not an ISO instant such as 2027-03-01T10:00:00Z'))
   .default(() => new Date());
 
 async function main(): Promise<void> {

@@ -15,8 +15,16 @@ const questionSchema = z.object(
 
 const NO_RULE = { itemName: null, streamId: null, category: null, note: null };
 
+function parseLine(line: string): unknown {
+  try {
+    return JSON.parse(line);
+  } catch (cause) {
+    throw new Error('not valid JSON; each line must hold one whole object', { cause });
+  }
+}
+
 function answer(line: string): object {
-  const { query, postcode: place, language } = readFields(questionSchema, JSON.parse(line));
+  const { query, postcode: place, language } = readFields(questionSchema, parseLine(line));
   const { verdict, rules } = searchGuide(query, { place, language });
   return { query, verdict, ...(rules[0] ?? NO_RULE) };
 }
