@@ -15,7 +15,10 @@ import { expoSystemLinks } from './system-links/expo-system-links';
 
 export function createProductionServices(): Services {
   const http = createHttpClient({
-    userAgent: userAgentFor(Constants.expoConfig?.version ?? 'unknown'),
+    userAgent: userAgentFor(
+      Constants.expoConfig?.version ?? 'unknown',
+      process.env.EXPO_PUBLIC_CONTACT,
+    ),
   });
   return {
     scheduleSource: createPublicScheduleSource(http),
