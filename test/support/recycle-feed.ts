@@ -2,7 +2,7 @@ import { rawReply } from './https-server';
 
 // A made-up Recycle! service. The shapes follow real replies; the values are invented.
 
-export const inEveryLanguage = (text) => ({ nl: text, fr: text, en: text, de: text });
+const inEveryLanguage = (text) => ({ nl: text, fr: text, en: text, de: text });
 
 export function entry(date, logo, name = 'Ophaling', extra = {}) {
   const id = logo.length === 3 ? `5d610b86162c063cc0400${logo}` : logo;

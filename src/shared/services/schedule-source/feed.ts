@@ -7,7 +7,7 @@ import type { HttpClient } from '../http';
 /** A collection as a feed states it. It can be in the past, or be listed twice. */
 export type Round = Omit<Collection, 'id' | 'streetId' | 'source' | 'fetchedAt'>;
 
-export interface FeedCalendar extends Pick<Schedule, 'officialCalendarUrl'> {
+interface FeedCalendar extends Pick<Schedule, 'officialCalendarUrl'> {
   rounds: Round[];
 }
 

@@ -36,7 +36,7 @@ const withoutEventsSchema = z
       .or(emptySchema)
       .nullish(),
     activiteitenLegende: z
-      .record(z.string(), z.object({ omschrijving: titleSchema }))
+      .record(z.string(), z.object({ omschrijving: titleSchema }).nullable())
       .or(emptySchema)
       .nullish(),
   })
