@@ -1,4 +1,5 @@
 import '../global.css';
+import './crypto-polyfill';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
