@@ -35,11 +35,7 @@ export function useCalendar(): Calendar {
   const today = useToday();
   const profile = useProfileStore((state) => state.profile);
   const ownDays = useOwnDaysStore((state) => state.ownDays);
-  // Only reads: the upkeep decides when to fetch, also with no screen mounted.
-  const { data, error, isFetching } = useQuery({
-    ...scheduleQuery(services.scheduleSource, profile),
-    enabled: false,
-  });
+  const { data, error, isFetching } = useQuery(scheduleQuery(services.scheduleSource, profile));
   const failure = error ? failureOf(error) : undefined;
   const lastDate = knownUntil(data, today);
 

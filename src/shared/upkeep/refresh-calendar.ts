@@ -1,4 +1,4 @@
-import { hashKey } from '@tanstack/react-query';
+import { hashKey, noop, QueryObserver } from '@tanstack/react-query';
 
 import { hasStreet } from '@/shared/domain/address';
 import { isRefreshDue } from '@/shared/domain/schedule';
@@ -19,8 +19,13 @@ import { renewReminders } from './renew-reminders';
 export async function refreshCalendar(services: Services): Promise<void> {
   const { profile } = useProfileStore.getState();
   if (!profile || !hasStreet(profile)) return;
-  await queryClient.prefetchQuery(scheduleQuery(services.scheduleSource, profile));
-  await saveCalendarCache();
+  // A fetch is cancelled when its last observer leaves, which must not be a screen.
+  const observer = new QueryObserver(queryClient, scheduleQuery(services.scheduleSource, profile));
+  const unsubscribe = observer.subscribe(noop);
+  await observer.refetch({ cancelRefetch: false });
+  unsubscribe();
+
+  if (cachedSchedule(profile)?.data) await saveCalendarCache();
   await renewReminders(services.reminderScheduler);
 }
 

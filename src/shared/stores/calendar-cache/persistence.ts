@@ -1,12 +1,14 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { matchQuery } from '@tanstack/react-query';
 import {
+  type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 
 import { scheduleSchema } from '@/shared/domain/schedule';
+import { ServiceError } from '@/shared/services';
 
 import { queryClient } from '../query-client';
 import { createCacheStorage } from '../storage';
@@ -22,8 +24,18 @@ const persistedClientSchema = z.looseObject({
   clientState: z.object({ queries: z.array(persistedQuerySchema) }),
 });
 
+// JSON flattens an error. The failures that a household can act on must outlive a restart.
+const storedErrorSchema = z
+  .object({ failure: z.enum(['no-calendar', 'street-not-found', 'number-not-found']) })
+  .transform(({ failure }) => new ServiceError(failure, 'The last refresh failed'));
+
+function reviveError(key: string, value: unknown): unknown {
+  return (key === 'error' && storedErrorSchema.safeParse(value).data) || value;
+}
+
 const persister = createAsyncStoragePersister({
   storage: createCacheStorage('calendar', persistedClientSchema),
+  deserialize: (text) => JSON.parse(text, reviveError) as PersistedClient,
   // The phone may suspend a background run before a delayed save.
   throttleTime: 0,
 });

@@ -1,4 +1,4 @@
-import type { FetchQueryOptions, QueryKey, QueryState } from '@tanstack/react-query';
+import type { QueryKey, QueryObserverOptions, QueryState } from '@tanstack/react-query';
 
 import { hasStreet, type Home } from '@/shared/domain/address';
 import { belgianDate } from '@/shared/domain/dates';
@@ -25,9 +25,11 @@ export function cachedSchedule(home: Home): QueryState<Schedule> | undefined {
 export function scheduleQuery(
   source: ScheduleSource,
   home: Home | null,
-): Pick<FetchQueryOptions<Schedule>, 'queryKey' | 'queryFn'> {
+): QueryObserverOptions<Schedule> {
   return {
     queryKey: scheduleKey(home),
+    // Screens only read. The upkeep decides when to fetch, also with no screen mounted.
+    enabled: false,
     async queryFn({ signal }) {
       if (!home || !hasStreet(home)) throw new ServiceError('no-calendar', 'No street is set');
       // The ids that last worked are stored with the dates, so a merger changes no cache key.
