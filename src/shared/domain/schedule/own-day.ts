@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { hasStreet, type Home } from '../address';
 import { daysBetween, type IsoDate, shiftDate } from '../dates';
 import type { StreamId } from '../streams';
-import type { Collection } from './collection';
+import { type Collection, roundKey } from './collection';
 
 const OWN_SOURCE = 'own';
 const DAYS_SHOWN_AHEAD = 120;
@@ -73,12 +73,11 @@ export function upcomingCollections(
   ownDays: readonly OwnDay[],
   today: IsoDate,
 ): Collection[] {
-  const upcoming = published.filter(({ date }) => date >= today);
-  for (const own of ownDays.flatMap((ownDay) => collectionsOf(ownDay, today))) {
-    const listed = upcoming.some(
-      ({ date, streamId }) => date === own.date && streamId === own.streamId,
-    );
-    if (!listed) upcoming.push(own);
+  const rounds = new Map<string, Collection>();
+  const own = ownDays.flatMap((ownDay) => collectionsOf(ownDay, today));
+  for (const collection of [...published, ...own]) {
+    const key = roundKey(collection);
+    if (collection.date >= today && !rounds.has(key)) rounds.set(key, collection);
   }
-  return upcoming.sort((first, second) => daysBetween(second.date, first.date));
+  return [...rounds.values()].sort((first, second) => daysBetween(second.date, first.date));
 }

@@ -29,7 +29,8 @@ export const reminders = defineMessages({
     masterSwitch: 'Remind me',
     streams: 'Remind me about',
     setUntil: 'Reminders set until {{date}}',
-    next: 'Next: {{day}}, {{time}}',
+    extended: 'They are extended each time you open the app.',
+    next: '{{day}} at {{time}}',
     noDates: 'No dates at the moment',
     nothingSet: {
       title: 'No reminders set',
@@ -70,7 +71,8 @@ export const reminders = defineMessages({
     masterSwitch: 'Herinner mij',
     streams: 'Herinner mij aan',
     setUntil: 'Herinneringen ingesteld tot {{date}}',
-    next: 'Volgende: {{day}}, {{time}}',
+    extended: 'Ze worden verlengd telkens als je de app opent.',
+    next: '{{day}} om {{time}}',
     noDates: 'Momenteel geen datums',
     nothingSet: {
       title: 'Geen herinneringen ingesteld',
@@ -114,7 +116,8 @@ export const reminders = defineMessages({
     masterSwitch: 'Me prévenir',
     streams: 'Me prévenir pour',
     setUntil: 'Rappels programmés jusqu’au {{date}}',
-    next: 'Prochain : {{day}}, {{time}}',
+    extended: 'Ils sont prolongés chaque fois que vous ouvrez l’app.',
+    next: '{{day}} à {{time}}',
     noDates: 'Aucune date pour le moment',
     nothingSet: {
       title: 'Aucun rappel programmé',

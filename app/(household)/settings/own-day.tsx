@@ -1,0 +1,1 @@
+export { OwnDayScreen as default } from '@/screens/own-days';

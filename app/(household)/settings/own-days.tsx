@@ -1,0 +1,1 @@
+export { OwnDaysScreen as default } from '@/screens/own-days';

@@ -1,0 +1,2 @@
+export * from './own-day-fields';
+export * from './use-own-day-form';

@@ -1,0 +1,2 @@
+export * from './own-day-screen';
+export * from './own-days-screen';
