@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { StorageNotices } from '@/features/storage-notices';
 import { colours } from '@/shared/theme';
 import { ToastHost } from '@/shared/ui';
 
@@ -29,7 +30,9 @@ export function RootLayout(): ReactElement | null {
     <GestureHandlerRootView>
       <ThemeProvider value={theme}>
         <StatusBar style="light" />
-        <RootStack />
+        <StorageNotices>
+          <RootStack />
+        </StorageNotices>
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,7 @@
 export { createCacheStorage } from './cache-storage';
 export { eraseStorage, flushStorage, listRows, onErase, resumeStorage } from './disk';
+export * from './notices.store';
 export { readableItems } from './readable-items';
-export { countSetAside, openRow, type Row } from './row';
+export { openRow, type Row } from './row';
 export { useStorageStatusStore } from './storage-status.store';
 export { createStoredStore } from './stored-store';
