@@ -7,7 +7,7 @@ import type { ChallengeStatus } from '@/shared/domain/rewards';
 import { useLanguage } from '@/shared/i18n';
 import { ProgressBar, Text } from '@/shared/ui';
 
-import { Medal } from '../medal';
+import { ChallengeMedal } from '../medal';
 
 export function useProgressText(): (challenge: ChallengeStatus) => string {
   const { t } = useTranslation('rewards');
@@ -19,10 +19,10 @@ export function useProgressText(): (challenge: ChallengeStatus) => string {
 export function ChallengeProgress({ challenge }: { challenge: ChallengeStatus }): ReactElement {
   const language = useLanguage();
   const describeProgress = useProgressText();
-  const { title, progress, target, colour, unlockedAt } = challenge;
+  const { title, progress, target, colour } = challenge;
   return (
     <View className="flex-row items-center gap-3">
-      <Medal design={challenge} size={48} locked={!unlockedAt} share={progress / target} />
+      <ChallengeMedal challenge={challenge} size={48} />
       <View className="flex-1">
         <Text variant="label">{title[language]}</Text>
         <Text variant="caption" tone="muted" className="mb-2">

@@ -1,3 +1,4 @@
+export * from './challenge-medal';
 export * from './level-design';
 export * from './medal';
 export { spokes } from './medal-shapes';
