@@ -1,33 +1,11 @@
 import type { ItemState } from '../guide';
-import type { SortStreamId } from '../streams';
-import type { Trait } from './lexicon';
+import { isCertain } from './certainty';
+import { isBag, isBareContainer, othersNamed, type Evidence } from './evidence';
+import { isPack } from './lexicon';
+import { QUALITY } from './look-up';
 import type { Match } from './match-term';
-import { isThing, type Query } from './query';
-import type { Word } from './read-words';
-import type { Entry } from './search-index';
-import { allowsFor, clashes, isMaterial, stateNamed } from './traits';
-
-/** The streams that leave the house unchecked, where a hazard does harm. */
-export const BAG_STREAM_IDS: readonly SortStreamId[] = [
-  'pmd',
-  'residual',
-  'paper',
-  'glass',
-  'organic',
-  'garden',
-  'textile',
-];
-
-const TIE_MARGIN = 0.1;
-const MIN_TELLING_LENGTH = 7;
-
-export interface Evidence {
-  query: Query;
-  /** Best first. */
-  matches: Match[];
-  /** The household's stream for an entry, in the state that the query names. */
-  streamOf: (entry: Entry) => SortStreamId | undefined;
-}
+import { isAdded } from './read-words';
+import { isMaterial, stateNamed } from './traits';
 
 export interface Choice {
   match: Match;
@@ -35,145 +13,91 @@ export interface Choice {
   isSure: boolean;
 }
 
-/** Whole names of other entries among the words that a match leaves over. */
-function othersNamed(best: Match, { matches }: Evidence): Match[] {
-  return matches.filter(
-    ({ entry, isWhole, covered }) =>
-      entry !== best.entry &&
-      isWhole &&
-      covered.some((word) => isThing(word) && !best.covered.includes(word)),
-  );
+/** A substance taints what it is named beside. A tv's box or a car's seat is no hazard, though. */
+function taints(hazard: Match, { streamOf }: Evidence): boolean {
+  const streamId = streamOf(hazard.entry);
+  if (streamId === 'electronics') return hazard.covered.some(isAdded);
+  return streamId !== 'specialist' || hazard.entry.category !== 'vehicle';
 }
 
-/** The traits in the query that the guide's entry takes no account of. */
-export function foreignTraits({ entry, covered }: Match, query: Query): Trait[] {
-  return query.traits.filter(
-    (trait) => !covered.some((word) => word.trait === trait) && !allowsFor(entry, trait),
-  );
-}
-
-function isBareContainer({ covered }: Match): boolean {
-  return covered.some(isThing) && covered.every((word) => word.role !== 'noun');
-}
-
-/** Whether an equally good reading of the query leads to another stream. */
-function isContested(best: Match, { matches, streamOf }: Evidence): boolean {
-  const rivals = matches.filter(
-    (match) =>
-      match.entry !== best.entry &&
-      match.isTrusted &&
-      (best.score - match.score < TIE_MARGIN ||
-        (!best.isWhole && match.hasHead && match.covered.length >= best.covered.length)),
-  );
-  if (rivals.some((rival) => streamOf(rival.entry) !== streamOf(best.entry))) return true;
-  // Half a name ("tondeuse") is enough when several items agree, or the word is a telling one.
-  return (
-    !best.isWhole &&
-    rivals.length === 0 &&
-    best.covered.map((word) => word.text).join('').length < MIN_TELLING_LENGTH
-  );
-}
-
-/** Whether the words that the match leaves over could change its answer. */
-function leavesDoubt(best: Match, evidence: Evidence): boolean {
-  const { query, streamOf } = evidence;
-  const streamId = streamOf(best.entry);
-  if (!streamId) return false;
-  if (foreignTraits(best, query).some((trait) => clashes(trait, streamId))) return true;
-
-  const others = othersNamed(best, evidence).filter((match) => match.isTrusted);
-  const entryOf = (word: Word): Entry | undefined =>
-    others.find((match) => match.covered.includes(word))?.entry;
-  const left = best.unexplained.filter(isThing);
-  if (isBareContainer(best) && BAG_STREAM_IDS.includes(streamId)) {
-    const isMaterialOpen = best.entry.states.some(isMaterial) && !query.traits.some(isMaterial);
-    return left.some(
-      (word) => word.role === 'noun' && (isMaterialOpen || entryOf(word)?.category !== 'food'),
-    );
-  }
-  const open = left.filter((word) => {
-    const entry = entryOf(word);
-    return (
-      !entry ||
-      (streamOf(entry) !== streamId &&
-        (entry.category !== 'food' || (word.link === 'with' && !word.inBrackets)))
-    );
-  });
-  const mayChangeBag = (word: Word): boolean =>
-    entryOf(word) !== undefined ||
-    word.role === 'container' ||
-    (word.link === 'with' && !word.inBrackets);
-  if (BAG_STREAM_IDS.includes(streamId) && open.some(mayChangeBag)) return true;
-  const understood = best.isWhole
-    ? query.words.filter(
-        (word) => best.covered.includes(word) || (isThing(word) && !open.includes(word)),
-      ).length
-    : 0;
-  return open.filter((word) => !word.inBrackets).length > understood;
-}
-
-function isClear(match: Match, evidence: Evidence): boolean {
-  if (isContested(match, evidence)) return false;
-  return match.isVerbatim || (match.isTrusted && match.hasHead && !leavesDoubt(match, evidence));
-}
-
-/** A hazard named beside the item leads: "fles met motorolie". A tv's box is no hazard, though. */
-function hazardBeside(best: Match, evidence: Evidence): Choice | undefined {
-  const { query, streamOf } = evidence;
-  const streamId = streamOf(best.entry);
-  if (best.entry.hazard && streamId && !BAG_STREAM_IDS.includes(streamId)) return undefined;
-  const isAdded = ({ covered }: Match): boolean => covered.some((word) => word.link === 'with');
+function hazardsNamed(best: Match, evidence: Evidence): Match[] {
+  const { streamOf } = evidence;
+  // For what a pack holds, even a guess at the spelling is reason for care.
+  const isLikelyContents = ({ quality, covered }: Match): boolean =>
+    quality >= QUALITY.guess && (isBareContainer(best) || covered.some(isAdded));
   const hazards = othersNamed(best, evidence).filter(
     (other) =>
-      other.entry.hazard &&
-      (streamOf(other.entry) !== 'electronics' || isAdded(other)) &&
-      (other.isTrusted || isBareContainer(best) || isAdded(other)),
+      other.entry.hazard && taints(other, evidence) && (other.isTrusted || isLikelyContents(other)),
   );
-  const match =
-    hazards.find((other) => streamOf(other.entry) === 'specialist' && other.isTrusted) ??
-    hazards[0];
+  const gravest = hazards.filter(
+    (other) => other.isTrusted && streamOf(other.entry) === 'specialist',
+  );
+  const isSafeAlready =
+    best.entry.hazard && best.isTrusted && !isBag(streamOf(best.entry)) && !isBareContainer(best);
+  if (streamOf(best.entry) === 'specialist' && isSafeAlready) return [];
+  return isSafeAlready ? gravest : [...gravest, ...hazards];
+}
+
+/** A hazard named beside the item leads: "fles met motorolie". */
+function hazardBeside(best: Match, evidence: Evidence): Choice | undefined {
+  const { query, streamOf } = evidence;
+  const hazards = hazardsNamed(best, evidence);
+  const [match] = hazards;
   if (!match) return undefined;
-  const state = stateNamed(match.entry, query.traits);
-  const isItsPack =
-    query.head?.role === 'container' &&
-    (state !== undefined ||
-      streamOf(match.entry) === 'hazardous' ||
-      (streamOf(match.entry) === 'medicine' && !query.traits.includes('empty')));
-  const isAll = hazards.every(
+
+  const streamId = streamOf(match.entry);
+  const isOnlyAnswer = hazards.every(
     (other) =>
-      streamOf(other.entry) === streamOf(match.entry) ||
+      streamOf(other.entry) === streamId ||
       other.covered.every((word) => match.covered.includes(word)),
   );
+  const state = stateNamed(
+    match.entry.states,
+    query.traits.filter((trait) => !isMaterial(trait)),
+  );
+  // A chemical's pack is hazardous even when empty, but the box round it may not be.
+  const isTainted =
+    streamId === 'hazardous' || (streamId === 'medicine' && !query.traits.includes('empty'));
+  const packFollows = state !== undefined || (isTainted && !query.traits.includes('paper'));
   return {
     match,
-    state: isAll ? state : undefined,
-    isSure: match.isTrusted && isAll && (isItsPack || isAdded(match)),
+    state: isOnlyAnswer ? state : undefined,
+    isSure:
+      match.isTrusted &&
+      isOnlyAnswer &&
+      ((isPack(query.head) && packFollows) || match.covered.some(isAdded)),
   };
 }
 
-/** "Flacon d'après-shampoing": the product's own entry knows where its empty pack goes. */
+/** "Flacon d'après-shampoing", "fles met frietvet": the product's own entry knows best. */
 function productInside(best: Match, evidence: Evidence): Choice | undefined {
-  if (!isBareContainer(best)) return undefined;
+  // An aerosol of sun cream is still an aerosol.
+  if (!isBareContainer(best) || (best.entry.hazard && best.entry.states.length === 0))
+    return undefined;
   const match = othersNamed(best, evidence).find(
-    ({ entry, isTrusted }) => isTrusted && entry.states.includes('empty'),
+    ({ entry, isTrusted, covered }) =>
+      isTrusted &&
+      (entry.states.includes('empty') ||
+        (covered.some(isAdded) && !isBag(evidence.streamOf(entry)))),
   );
   if (!match) return undefined;
-  const { traits } = evidence.query;
   const isSure = !match.unexplained.some(
-    (word) => word.role === 'noun' || (isMaterial(word.trait) && word.trait !== 'plastic'),
+    ({ role, trait }) => role === 'noun' || (isMaterial(trait) && trait !== 'plastic'),
   );
-  return { match, state: stateNamed(match.entry, traits) ?? 'empty', isSure };
+  return { match, state: stateNamed(match.entry.states, evidence.query.traits) ?? 'empty', isSure };
+}
+
+/** "Bakje van blauwe bessen" asks about the bakje, however well the bessen match. */
+function subjectOf(best: Match, { query: { head }, matches }: Evidence): Match {
+  if (!head || !isPack(head) || !best.unexplained.includes(head)) return best;
+  return matches.find((match) => match.isWhole && match.head.includes(head)) ?? best;
 }
 
 export function choose(best: Match, evidence: Evidence): Choice {
-  const beside = best.isVerbatim
-    ? undefined
-    : (hazardBeside(best, evidence) ?? productInside(best, evidence));
-  return (
-    beside ?? {
-      match: best,
-      state: stateNamed(best.entry, evidence.query.traits),
-      isSure: isClear(best, evidence),
-    }
-  );
+  const match = subjectOf(best, evidence);
+  const beside =
+    !match.isVerbatim && (hazardBeside(match, evidence) ?? productInside(match, evidence));
+  if (beside) return beside;
+  const state = stateNamed(match.entry.states, evidence.query.traits);
+  return { match, state, isSure: isCertain(match, evidence) };
 }

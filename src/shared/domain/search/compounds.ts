@@ -1,16 +1,15 @@
-import { meaningOf } from './lexicon';
+import { isFunctionWord, isPack, meaningOf } from './lexicon';
 import { wordMeaning, type Word } from './read-words';
 import { isKnown, type SearchIndex } from './search-index';
 import { stem } from './stem';
 
 const MIN_PART_LENGTH = 3;
-const MIN_LONE_HEAD_LENGTH = 4;
+const MIN_LONE_HEAD_LENGTH = 5;
 const JOINTS = ['', 's', 'en', 'n', 'e'];
 
 function isPart(text: string, vocabulary: Set<string>): boolean {
   if (text.length < MIN_PART_LENGTH) return false;
-  const role = meaningOf(text)?.role;
-  return role ? ['weak', 'trait', 'container'].includes(role) : vocabulary.has(stem(text));
+  return !isFunctionWord(text) && (vocabulary.has(stem(text)) || meaningOf(text) !== undefined);
 }
 
 function splitIn(text: string, vocabulary: Set<string>, maxParts: number): string[] | undefined {
@@ -30,7 +29,7 @@ function toWords(compound: Word, parts: string[]): Word[] {
   return parts.map((text, at) => {
     const { role, trait } = wordMeaning(text);
     // A "flesopener" is no container.
-    const isModifier = at < parts.length - 1 && role === 'container';
+    const isModifier = at < parts.length - 1 && isPack({ role });
     return { ...compound, role: isModifier ? 'noun' : role, trait, text, stem: stem(text) };
   });
 }
@@ -43,9 +42,11 @@ export function splitCompound(word: Word, { vocabulary }: SearchIndex): Word[] |
 
 /** "kweeperenconfituur" → kweeperen, confituur, though the guide knows only the end. */
 export function splitOffHead(word: Word, { vocabulary }: SearchIndex): Word[] | undefined {
-  for (let cut = MIN_PART_LENGTH; cut <= word.text.length - MIN_LONE_HEAD_LENGTH; cut++) {
+  for (let cut = MIN_PART_LENGTH; cut <= word.text.length - MIN_PART_LENGTH; cut++) {
     const head = word.text.slice(cut);
-    if (isPart(head, vocabulary.nl)) return toWords(word, [word.text.slice(0, cut), head]);
+    const isTelling = stem(head).length >= MIN_LONE_HEAD_LENGTH || isPack(meaningOf(head));
+    if (isTelling && vocabulary.nl.has(stem(head)))
+      return toWords(word, [word.text.slice(0, cut), head]);
   }
   return undefined;
 }

@@ -4,12 +4,13 @@ import { lazy, type ItemState } from '../guide';
 import { stem, tokenize } from './stem';
 
 /** What a query can say about an item: one of its states, or something that overrules them. */
-export type Trait = ItemState | 'compostable' | 'oversize';
+export type Trait = ItemState | 'compostable' | 'gas-fired' | 'oversize';
 
 /**
  * `filler` means nothing, and `weak` (colours, rooms, shops) only as part of an item's term.
  * `about`, `with` and `not` tie the next words to the item. A `container` takes its bin from
- * what it held. Any other word is a `noun`; the few that are listed look like another role's.
+ * what it held, and a `wrapping` is a container that can only be packaging. Any other word is a
+ * `noun`; the few that are listed look like another role's.
  */
 export type Role = keyof typeof words.roles | 'trait';
 
@@ -20,7 +21,7 @@ export interface Meaning {
 
 export const LONGEST_PHRASE = 5;
 
-const INFLECTED_ROLES: readonly Role[] = ['weak', 'container', 'trait'];
+const INFLECTED_ROLES: readonly Role[] = ['weak', 'container', 'wrapping', 'trait'];
 
 const FUNCTION_ROLES: readonly Role[] = ['filler', 'about', 'with', 'not'];
 
@@ -38,7 +39,14 @@ const lexicon = lazy(() => {
   for (const [trait, lists] of Object.entries(words.traits)) {
     add(lists, { role: 'trait', trait: trait as Trait });
   }
-  return { byText, byStem };
+  const toStems = (list: string): string[] => tokenize(list).map(stem);
+  return {
+    byText,
+    byStem,
+    synonyms: words.synonyms.map(toStems),
+    fittings: toStems(words.fittings),
+    vague: toStems(words.vague),
+  };
 });
 
 /** The meaning of a folded word or phrase, if it is more than an item's name. */
@@ -50,4 +58,23 @@ export function meaningOf(text: string): Meaning | undefined {
 /** Articles, prepositions and the like, which the index leaves out. */
 export function isFunctionWord(text: string): boolean {
   return FUNCTION_ROLES.includes(lexicon().byText.get(text)?.role ?? 'noun');
+}
+
+export function isPack(word: Meaning | undefined): boolean {
+  return word?.role === 'container' || word?.role === 'wrapping';
+}
+
+/** The stems that can stand for this one in any term. */
+export function synonymsOf(key: string): string[] {
+  return lexicon().synonyms.find((group) => group.includes(key)) ?? [];
+}
+
+/** A lid, label or handle, which does not change the bin of the item that it comes with. */
+export function isFitting(key: string): boolean {
+  return lexicon().fittings.includes(key);
+}
+
+/** A word with many senses: a "sheet" is linen, but a "plywood sheet" is not. */
+export function isVague(key: string): boolean {
+  return lexicon().vague.includes(key);
 }

@@ -1,16 +1,24 @@
 import type { SearchOptions } from 'minisearch';
 
 import { joinCompound, splitCompound, splitOffHead } from './compounds';
+import { synonymsOf } from './lexicon';
 import type { Word } from './read-words';
 import { isKnown, type Entry, type SearchIndex } from './search-index';
 import { isSlip, letterSwaps, maxEdits } from './spelling';
 import { stem } from './stem';
 
 /** How far a reading can be trusted. A sure answer needs `slip` or better. */
-export const QUALITY = { exact: 1, reversed: 0.95, slip: 0.85, completion: 0.65, guess: 0.5 };
+export const QUALITY = {
+  exact: 1,
+  reversed: 0.95,
+  synonym: 0.9,
+  slip: 0.85,
+  completion: 0.65,
+  guess: 0.5,
+};
 
 const MIN_PREFIX_LENGTH = 3;
-const MIN_TRUSTED_HEAD_LENGTH = 5;
+
 const MAX_COMPLETIONS = 10;
 
 /** A way to take one or more typed words as a word of the guide. */
@@ -93,23 +101,27 @@ function joinings(words: Word[], index: SearchIndex): Found[] {
   });
 }
 
-function exactly(words: Word[], quality = QUALITY.exact): Found[] {
-  return words.map((word) => [word.stem, { words: [word], quality }]);
+function asTyped(words: Word[]): Found[] {
+  return words.flatMap((word): Found[] => [
+    [word.stem, { words: [word], quality: QUALITY.exact }],
+    ...synonymsOf(word.stem).map((key): Found => [
+      key,
+      { words: [word], quality: QUALITY.synonym },
+    ]),
+  ]);
 }
 
 function readUnknown(word: Word, completed: Found[], index: SearchIndex): ReadWord {
   const parts = splitCompound(word, index);
   if (parts) {
     const whole = completed.map(([key, { quality }]): Found => [key, { words: parts, quality }]);
-    return { words: parts, found: [...exactly(parts), ...whole] };
+    return { words: parts, found: [...asTyped(parts), ...whole] };
   }
   if (completed.length > 0) return { words: [word], found: completed };
   const found = corrections(word, index);
   const isCorrected = found.some(([, { quality }]) => quality === QUALITY.slip);
   const loose = isCorrected ? undefined : splitOffHead(word, index);
-  const isTrusted = (loose?.at(-1)?.stem.length ?? 0) >= MIN_TRUSTED_HEAD_LENGTH;
-  if (!loose || (!isTrusted && found.length > 0)) return { words: [word], found };
-  return { words: loose, found: exactly(loose, isTrusted ? QUALITY.slip : QUALITY.guess) };
+  return loose ? { words: loose, found: asTyped(loose) } : { words: [word], found };
 }
 
 /** Asks MiniSearch for little: a prefix only for the last word, fuzzy only for unknown ones. */
@@ -120,7 +132,7 @@ export function lookUp(typed: Word[], index: SearchIndex): LookUp {
     const isJoined = joined.some(([, reading]) => reading.words.includes(word));
     return word.role === 'noun' && !isJoined && !isKnown(index, word.stem)
       ? readUnknown(word, completed, index)
-      : { words: [word], found: [...exactly([word]), ...completed] };
+      : { words: [word], found: [...asTyped([word]), ...completed] };
   });
   const words = read.flatMap((each) => each.words);
   const rejoined = words.length > typed.length ? joinings(words, index) : [];

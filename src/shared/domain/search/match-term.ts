@@ -1,21 +1,23 @@
-import { QUALITY, type Reading } from './look-up';
-import { headOf, isThing, type Query } from './query';
-import { readWords, type Word } from './read-words';
+import type { Language } from '../text';
+import { isVague } from './lexicon';
+import { QUALITY } from './look-up';
+import { overlapOf, weigh, type Overlap } from './overlap';
+import { isThing, type Query } from './query';
+import { isAdded, type Word } from './read-words';
 import type { Entry, Term } from './search-index';
+import { isMaterial } from './traits';
 
-const WEIGHT = { thing: 1, trait: 0.6, weak: 0.3 };
-const BONUS = { verbatim: 1, head: 0.6, whole: 0.4, language: 0.15 };
-const MISSING_WORD_COST = 0.6;
+const BONUS = { verbatim: 1, head: 0.9, whole: 0.4, language: 0.15, phrasing: 0.12 };
+const COST = { missingWord: 0.6, addedHead: 0.9, denial: 1.5 };
 /** The share of its weight that a word earns when only the entry's other terms have it. */
-const RELATED_WORD_SHARE = 0.5;
+const RELATED_WORD_SHARE = 0.7;
 
 /** How one of an entry's terms fits the query. */
-export interface Match {
+export interface Match extends Overlap {
   entry: Entry;
+  language: Language;
   score: number;
-  /** The query's words that the term has. */
-  covered: Word[];
-  /** Its words that the entry has nowhere, in no term and no state. */
+  /** The query's words that the entry has nowhere, in no term and no state. */
   unexplained: Word[];
   /** The query is the term, letter for letter. */
   isVerbatim: boolean;
@@ -27,69 +29,55 @@ export interface Match {
   isTrusted: boolean;
 }
 
-interface Overlap {
-  covered: Word[];
-  missing: Word[];
-  /** The query's words that stand for the term's head. */
-  head: Word[];
-  quality: number;
-  weight: number;
+/** "Conduit sans amiante" is not the conduit whose name says amiante. */
+function isDenied({ terms }: Entry, { language }: Term, rest: Word[]): boolean {
+  const nameHas = (word: Word): boolean =>
+    terms.find((term) => term.language === language)?.stems.includes(word.stem) ?? false;
+  return rest.some((word) => word.negated && !word.trait && nameHas(word));
 }
 
-function weightOf(word: Word): number {
-  if (isThing(word)) return WEIGHT.thing;
-  return word.trait ? WEIGHT.trait : WEIGHT.weak;
-}
-
-function weigh(words: readonly Word[]): number {
-  return words.reduce((total, word) => total + weightOf(word), 0);
-}
-
-function readingOf(word: Word, isHead: boolean, query: Query): Reading | undefined {
-  const reading = query.readings.get(word.stem);
-  if (reading?.words[0]?.negated === word.negated) return reading;
-  const synonym = word.trait && !isHead && query.words.find(({ trait }) => trait === word.trait);
-  return synonym ? { words: [synonym], quality: QUALITY.slip } : undefined;
-}
-
-function overlap(term: Term, query: Query): Overlap {
-  const words = (term.words ??= readWords(term.text));
-  const termHead = headOf(words, term.language);
-  const found: Overlap = { covered: [], missing: [], head: [], quality: QUALITY.exact, weight: 0 };
-  for (const word of words) {
-    const reading = readingOf(word, word === termHead, query);
-    const fresh = reading?.words.filter((typed) => !found.covered.includes(typed)) ?? [];
-    if (!reading || (fresh.length === 0 && !word.trait)) {
-      found.missing.push(word);
-      continue;
-    }
-    if (word === termHead) found.head = reading.words;
-    found.covered.push(...fresh);
-    found.quality = Math.min(found.quality, reading.quality);
-    found.weight += weigh(fresh) * reading.quality;
-  }
-  return found;
+/** A "plywood sheet" is no sheet and a "fer à boucler" no fer, but "bois peint" is bois. */
+function hasOtherSense(covered: Word[], unexplained: Word[], { language }: Query): boolean {
+  const left = unexplained.filter(isThing);
+  if (left.length > 0 && covered.every((word) => isVague(word.stem))) return true;
+  return (
+    covered.every((word) => word.trait) &&
+    left.some(({ link }) => language !== 'fr' || link !== 'main')
+  );
 }
 
 export function matchTerm(entry: Entry, term: Term, query: Query): Match {
-  const { covered, missing, head, quality, weight } = overlap(term, query);
+  const overlap = overlapOf(term, query);
+  const { covered, missing, head, quality } = overlap;
   const rest = query.words.filter((word) => !covered.includes(word));
   const unexplained = rest.filter(
     (word) => !entry.stems.has(word.stem) && !entry.states.some((state) => state === word.trait),
   );
-  const isVerbatim = term.folded === query.folded;
-  const isWhole = missing.every((word) => /^\d/.test(word.text));
-  // Bare keywords come in any order: "oplader laptop".
-  const isShuffled = isWhole && query.words.every((word) => word.link === 'main');
-  const isQueryHead = (word: Word): boolean => word === query.head;
-  const hasHead = head.some(isQueryHead) || (isShuffled && !unexplained.some(isQueryHead));
+  const related = rest.filter(
+    (word) => !unexplained.includes(word) && (isThing(word) || isMaterial(word.trait)),
+  );
 
-  let score = weight - weigh(missing) * MISSING_WORD_COST;
-  score += (weigh(rest) - weigh(unexplained)) * RELATED_WORD_SHARE;
+  const isVerbatim = term.folded === query.folded;
+  const isWhole = missing.length === 0;
+  const isQueryHead = (word: Word): boolean => word === query.head;
+  // Bare keywords come in any order: "oplader laptop".
+  const isShuffled =
+    isWhole && !unexplained.some(isQueryHead) && query.words.every(({ link }) => link === 'main');
+  const isOtherSense = hasOtherSense(covered, unexplained, query);
+  const hasHead = !isOtherSense && (isShuffled || head.some(isQueryHead));
+
+  let score = overlap.weight + weigh(related) * RELATED_WORD_SHARE;
+  score -= weigh(missing) * COST.missingWord;
+  if (isDenied(entry, term, rest)) score -= COST.denial;
+  // A "jar with a lid" is no "jar lid".
+  if (head.length > 0 && head.every(isAdded)) score -= COST.addedHead;
   if (isVerbatim) score += BONUS.verbatim;
   if (hasHead) score += BONUS.head * quality;
-  if (isWhole) score += BONUS.whole * quality;
+  if (isWhole && !isOtherSense) score += BONUS.whole * quality;
   if (term.language === query.language) score += BONUS.language;
-  const isTrusted = quality >= QUALITY.slip;
-  return { entry, score, covered, unexplained, isVerbatim, isWhole, hasHead, isTrusted };
+  // "Taille de haie" is closer to "tailles de haies" than to "taille-haie".
+  if (term.words?.at(-1)?.link === query.words.at(-1)?.link) score += BONUS.phrasing;
+
+  const fit = { isVerbatim, isWhole, hasHead, isTrusted: quality >= QUALITY.slip };
+  return { ...overlap, ...fit, entry, language: term.language, score, unexplained };
 }

@@ -1,10 +1,13 @@
 import { LANGUAGES, type Language } from '../text';
-import type { Trait } from './lexicon';
+import { isPack, type Trait } from './lexicon';
 import { lookUp, type LookUp } from './look-up';
-import { readWords, traitsIn, type Word } from './read-words';
+import { isAdded, readWords, type Word } from './read-words';
 import type { SearchIndex } from './search-index';
 import { stem, tokenize } from './stem';
 import { isMaterial } from './traits';
+
+const MAX_PMD_LITRES = 8;
+const LITRES = /(\d+(?:[.,]\d+)?) ?(?:l|liters?|litres?)\b/i;
 
 export interface Query extends LookUp {
   folded: string;
@@ -14,8 +17,8 @@ export interface Query extends LookUp {
   traits: Trait[];
 }
 
-export function isThing({ role }: Word): boolean {
-  return role === 'noun' || role === 'container';
+export function isThing(word: Word): boolean {
+  return word.role === 'noun' || isPack(word);
 }
 
 /** The word that names the thing: "gsm hoesje" is a hoesje, and "coque de gsm" a coque. */
@@ -25,9 +28,19 @@ export function headOf(words: readonly Word[], language: Language): Word | undef
   if (language === 'fr') return first;
   // Dutch puts a container before what it holds: "plastic fles javel".
   const opener = things.find(isThing);
-  if (language === 'nl' && opener?.role === 'container' && opener.clause === first?.clause)
-    return opener;
+  if (language === 'nl' && isPack(opener) && opener?.clause === first?.clause) return opener;
   return things.findLast((word) => word.clause === first?.clause);
+}
+
+function traitsIn(text: string, words: readonly Word[]): Trait[] {
+  // The metal of "jar with metal lid" is the lid's.
+  const isOfAddition = (word: Word): boolean =>
+    isMaterial(word.trait) &&
+    isAdded(word) &&
+    words.some((other) => other.clause === word.clause && isThing(other));
+  const named = words.filter((word) => !isOfAddition(word)).flatMap((word) => word.trait ?? []);
+  const litres = Number(LITRES.exec(text)?.[1]?.replace(',', '.'));
+  return litres > MAX_PMD_LITRES ? [...named, 'large', 'oversize'] : named;
 }
 
 function detectLanguage(stems: string[], preferred: Language, index: SearchIndex): Language {

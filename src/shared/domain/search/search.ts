@@ -1,10 +1,11 @@
 import type { ItemState } from '../guide';
 import type { SortStreamId } from '../streams';
 import type { Language } from '../text';
-import { choose, foreignTraits, type Evidence } from './choose';
+import { choose } from './choose';
+import { foreignTraits, isBag, type Evidence } from './evidence';
 import { readQuery } from './query';
 import { rank } from './rank';
-import type { SearchIndex } from './search-index';
+import type { Entry, SearchIndex } from './search-index';
 import { stateNamed, takeoverId } from './traits';
 
 const MAX_HITS = 6;
@@ -33,22 +34,20 @@ export function search(
   const [best] = matches;
   if (!best) return { verdict: 'none', hits: [] };
 
-  const streamOf: Evidence['streamOf'] = (entry) =>
-    asker.streamOf({ id: entry.id, state: stateNamed(entry, query.traits) });
+  const toHit = ({ id, states }: Entry): Hit => ({ id, state: stateNamed(states, query.traits) });
+  const streamOf: Evidence['streamOf'] = (entry) => asker.streamOf(toHit(entry));
   const { match, state, isSure } = choose(best, { query, matches, streamOf });
   const chosen = { id: match.entry.id, state };
   const streamId = asker.streamOf(chosen);
-  const takeovers = foreignTraits(match, query).flatMap(
-    (trait) => (streamId && takeoverId(trait, streamId)) ?? [],
-  );
+  const isSafeAlready = match.entry.hazard && streamId !== 'electronics' && !isBag(streamId);
+  const takeover = streamId && !isSafeAlready && takeoverId(foreignTraits(match, query), streamId);
 
-  const hits = new Map<string, Hit>(
-    [...takeovers.map((id) => ({ id })), chosen].map((hit) => [hit.id, hit]),
-  );
-  for (const { entry, score } of matches) {
-    if (hits.size >= MAX_HITS || score < best.score * MIN_SCORE_SHARE) break;
-    if (!hits.has(entry.id))
-      hits.set(entry.id, { id: entry.id, state: stateNamed(entry, query.traits) });
-  }
-  return { verdict: isSure ? 'sure' : 'unsure', hits: [...hits.values()] };
+  const near = matches.filter(({ score }) => score >= best.score * MIN_SCORE_SHARE);
+  const hits = [
+    ...(takeover ? [{ id: takeover }] : []),
+    chosen,
+    ...near.map(({ entry }) => toHit(entry)),
+  ];
+  const distinct = hits.filter((hit) => hit === hits.find(({ id }) => id === hit.id));
+  return { verdict: isSure ? 'sure' : 'unsure', hits: distinct.slice(0, MAX_HITS) };
 }

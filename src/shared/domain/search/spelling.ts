@@ -2,7 +2,7 @@ const MIN_FUZZY_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 8;
 const MIN_SLIP_LENGTH = 5;
 /** Shorter words that differ by this many edits are too often other words: boulon, bouton. */
-const SAFE_LENGTH_BY_EDITS = [0, 8, 12];
+const SAFE_LENGTH_BY_EDITS = [0, 9, 13];
 
 export function maxEdits(typed: string): number {
   if (typed.length < MIN_FUZZY_LENGTH) return 0;
@@ -35,9 +35,7 @@ export function isSlip(typed: string, known: string, edits: number): boolean {
   const length = Math.max(typed.length, known.length);
   if (length < MIN_SLIP_LENGTH) return false;
   if (sounds(typed) === sounds(known)) return true;
-  const isOmission = typed.length < known.length;
-  return (
-    typed[0] === known[0] &&
-    length + Number(isOmission) >= (SAFE_LENGTH_BY_EDITS[edits] ?? Infinity)
-  );
+  // A letter left out or added makes another word less often than a letter changed.
+  const allowance = typed.length < known.length ? 2 : Number(typed.length > known.length);
+  return typed[0] === known[0] && length + allowance >= (SAFE_LENGTH_BY_EDITS[edits] ?? Infinity);
 }

@@ -58,5 +58,5 @@ export function stem(word: string): string {
   key = key.replace(IRREGULAR_ENDING, (ending) => IRREGULAR_PLURALS.get(ending) ?? ending);
   if (key.endsWith('je')) key = dropDoubledEnd(key.replace(DIMINUTIVE, ''));
   if (key.endsWith('en')) key = dropPluralEn(key);
-  return key.endsWith('e') ? key.replace(/(x|[cs]h|ss|o|e)e$/, '$1') : dropPluralS(key);
+  return key.endsWith('e') ? key.replace(/(x|[cs]h|ss|o|[^u]e)e$/, '$1') : dropPluralS(key);
 }

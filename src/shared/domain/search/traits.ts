@@ -1,8 +1,6 @@
 import type { ItemState } from '../guide';
 import type { SortStreamId } from '../streams';
-import { meaningOf, type Trait } from './lexicon';
-import type { Entry } from './search-index';
-import { tokenize } from './stem';
+import type { Trait } from './lexicon';
 
 const MATERIALS: readonly Trait[] = [
   'plastic',
@@ -14,6 +12,17 @@ const MATERIALS: readonly Trait[] = [
   'fabric',
 ];
 
+export const OPPOSITES: Partial<Record<Trait, Trait>> = {
+  empty: 'filled',
+  clean: 'soiled',
+  soiled: 'clean',
+  'safety-cap': 'no-safety-cap',
+  deposit: 'no-deposit',
+  usable: 'broken',
+  broken: 'usable',
+  electric: 'manual',
+};
+
 /** Of several states named, these win: an empty bottle with a safety cap is hazardous. */
 const DECISIVE_STATES: readonly ItemState[] = [
   'safety-cap',
@@ -23,24 +32,20 @@ const DECISIVE_STATES: readonly ItemState[] = [
   'deposit',
 ];
 
-/** The general item that takes over when a trait bars an item from its usual stream. */
-const TAKEOVERS: Partial<Record<Trait, Partial<Record<SortStreamId, string>>>> = {
-  'safety-cap': { pmd: 'safety-cap-pack', glass: 'safety-cap-pack', residual: 'safety-cap-pack' },
-  oversize: { pmd: 'large-plastic-drum' },
-  compostable: { pmd: 'compostable-packaging' },
-  soiled: { paper: 'greasy-paper', textile: 'soiled-textile' },
-  deposit: { glass: 'deposit-bottle' },
-  plastic: { glass: 'plastic-packaging' },
-  metal: { residual: 'scrap-iron', bulky: 'scrap-iron' },
-  wood: { bulky: 'timber' },
-};
-const ANY_APPLIANCE = 'electrical-appliance';
-const TAKES_APPLIANCES: readonly SortStreamId[] = [
-  'electronics',
-  'batteries',
-  'hazardous',
-  'specialist',
+/** A trait that bars an item from its usual stream hands it to a general item. The first wins. */
+const TAKEOVERS: readonly { trait: Trait; from: SortStreamId[]; itemId: string }[] = [
+  { trait: 'safety-cap', from: ['pmd', 'glass', 'residual'], itemId: 'safety-cap-pack' },
+  { trait: 'deposit', from: ['glass'], itemId: 'deposit-bottle' },
+  { trait: 'oversize', from: ['pmd'], itemId: 'large-plastic-drum' },
+  { trait: 'compostable', from: ['pmd'], itemId: 'compostable-packaging' },
+  { trait: 'soiled', from: ['paper'], itemId: 'greasy-paper' },
+  { trait: 'soiled', from: ['textile'], itemId: 'soiled-textile' },
+  { trait: 'gas-fired', from: ['electronics'], itemId: 'gas-appliance' },
+  { trait: 'plastic', from: ['glass'], itemId: 'plastic-packaging' },
+  { trait: 'metal', from: ['residual', 'bulky'], itemId: 'scrap-iron' },
+  { trait: 'wood', from: ['bulky'], itemId: 'timber' },
 ];
+const ANY_APPLIANCE = 'electrical-appliance';
 
 /** The streams that an item is unlikely to stay in once it has the trait. */
 const CLASHES: Partial<Record<Trait, readonly SortStreamId[]>> = {
@@ -63,34 +68,35 @@ const CLASHES: Partial<Record<Trait, readonly SortStreamId[]>> = {
     'reuse',
   ],
   ceramic: ['pmd', 'residual', 'paper', 'glass', 'organic', 'garden', 'textile', 'bulky'],
-  fabric: ['pmd', 'paper', 'glass', 'organic', 'garden', 'rubble', 'park'],
+  fabric: ['pmd', 'residual', 'paper', 'glass', 'organic', 'garden', 'rubble', 'park'],
   synthetic: ['paper', 'organic', 'garden'],
   filled: ['pmd', 'paper', 'glass'],
   deposit: ['pmd', 'park'],
   broken: ['reuse', 'deposit'],
   large: ['residual'],
+  manual: ['electronics'],
 };
 
 export function isMaterial(trait: Trait | undefined): boolean {
   return trait !== undefined && MATERIALS.includes(trait);
 }
 
-export function stateNamed({ states }: Entry, traits: readonly Trait[]): ItemState | undefined {
+/** The state that the traits name, else the first that they do not rule out ("sans piles"). */
+export function stateNamed(
+  states: readonly ItemState[],
+  traits: readonly Trait[],
+): ItemState | undefined {
   const named = states.filter((state) => traits.includes(state));
-  return DECISIVE_STATES.find((state) => named.includes(state)) ?? named[0];
+  const possible = states.filter((state) => !traits.some((trait) => trait === OPPOSITES[state]));
+  const remaining = possible.length < states.length ? possible[0] : undefined;
+  return DECISIVE_STATES.find((state) => named.includes(state)) ?? named[0] ?? remaining;
 }
 
-/** Whether the guide already allows for the trait, as a state or as the item's own material. */
-export function allowsFor({ states, terms }: Entry, trait: Trait): boolean {
-  if (states.some((state) => state === trait)) return true;
-  const isNamedIn = (text: string): boolean =>
-    tokenize(text).some((token) => meaningOf(token)?.trait === trait);
-  return isMaterial(trait) && !states.some(isMaterial) && terms.some(({ text }) => isNamedIn(text));
-}
-
-export function takeoverId(trait: Trait, streamId: SortStreamId): string | undefined {
-  if (trait === 'electric') return TAKES_APPLIANCES.includes(streamId) ? undefined : ANY_APPLIANCE;
-  return TAKEOVERS[trait]?.[streamId];
+/** The general item whose answer the traits put before the item's own, if any. */
+export function takeoverId(traits: readonly Trait[], streamId: SortStreamId): string | undefined {
+  if (traits.includes('electric') && streamId !== 'electronics') return ANY_APPLIANCE;
+  return TAKEOVERS.find(({ trait, from }) => traits.includes(trait) && from.includes(streamId))
+    ?.itemId;
 }
 
 export function clashes(trait: Trait, streamId: SortStreamId): boolean {

@@ -1,3 +1,5 @@
+import { findItem } from '../guide';
+import { isBag } from '../search';
 import type { SortStreamId } from '../streams';
 import type { Classification } from './classification';
 import { MAX_QUERY_LENGTH, searchGuide } from './search-guide';
@@ -18,13 +20,23 @@ export interface PhotoAnswer {
   options: SortStreamId[];
 }
 
+function isHazard(rule: SortRule | undefined): boolean {
+  // The nearest rule for a "phone stand" is the phone's, which says nothing of the stand.
+  if (!rule || rule.streamId === 'electronics' || isBag(rule.streamId)) return false;
+  return findItem(rule.id)?.hazard ?? false;
+}
+
 export function answerPhoto(classification: Classification, context: GuideContext): PhotoAnswer {
   const { itemName, confidence, alternatives } = classification;
   const searchTerm = classification.searchTerm.trim().slice(0, MAX_QUERY_LENGTH);
-  const { verdict, rules } = searchGuide(searchTerm, context);
-  const isSure = searchTerm !== '' && confidence >= MIN_SURE_CONFIDENCE;
-  const rule = isSure && verdict === 'sure' ? rules[0] : undefined;
-  const streamId = rule?.streamId ?? classification.streamId;
+  const { verdict, rules } = searchGuide(searchTerm, context, 'en');
+  const isConfident = searchTerm !== '' && confidence >= MIN_SURE_CONFIDENCE;
+  const [nearest] = rules;
+  const rule = isConfident && verdict === 'sure' ? nearest : undefined;
+  // The helper's word alone never sends what may be a hazard to a bag.
+  const warning =
+    !rule && isBag(classification.streamId) && isHazard(nearest) ? nearest : undefined;
+  const { streamId } = rule ?? warning ?? classification;
   const options = new Set([
     streamId,
     classification.streamId,
@@ -33,7 +45,7 @@ export function answerPhoto(classification: Classification, context: GuideContex
     ...FALLBACK_OPTIONS,
   ]);
   return {
-    verdict: isSure ? 'sure' : 'unsure',
+    verdict: isConfident && !warning ? 'sure' : 'unsure',
     itemName,
     streamId,
     confidence,

@@ -31,6 +31,7 @@ interface StoredMark extends Localized<string[]> {
   bin?: { streamId: SortStreamId; category: CategoryId };
 }
 
+const LAST_PLASTIC_CODE = 7;
 const MARKS = marks as Record<MarkId, StoredMark>;
 
 function toMark(id: MarkId, { language }: GuideContext): Mark {
@@ -81,11 +82,12 @@ function codeTerms({ group, code, aliases = [] }: StoredMark): string[] {
   if (!code) return [];
   if (group !== 'material') return [code];
   const number = parseInt(code, 10);
-  return [
-    code,
-    code.replace('C/', ''),
-    ...[...aliases, 'code'].map((alias) => `${number} ${alias}`),
+  const names = [
+    ...aliases,
+    'code',
+    ...(number <= LAST_PLASTIC_CODE ? ['plastic', 'plastique'] : []),
   ];
+  return [code, code.replace('C/', ''), ...names.map((alias) => `${number} ${alias}`)];
 }
 
 export function searchableMarks(): Searchable[] {

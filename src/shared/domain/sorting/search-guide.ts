@@ -1,5 +1,6 @@
 import { casesOf, lazy, listItems } from '../guide';
 import { buildIndex, search, type Searchable, type SearchIndex, type Verdict } from '../search';
+import type { Language } from '../text';
 import { findRule } from './browse';
 import { findMark, searchableMarks, type Mark } from './marks';
 import type { GuideContext, SortRule } from './sort-rule';
@@ -29,9 +30,14 @@ export function prepareSearch(): void {
   guideIndex();
 }
 
-export function searchIn(index: SearchIndex, query: string, context: GuideContext): SearchResult {
+export function searchIn(
+  index: SearchIndex,
+  query: string,
+  context: GuideContext,
+  likelyLanguage = context.language,
+): SearchResult {
   const { verdict, hits } = search(index, query, {
-    language: context.language,
+    language: likelyLanguage,
     streamOf: ({ id, state }) => findRule(id, context, state)?.streamId,
   });
   const rules = hits.flatMap(({ id, state }) => findRule(id, context, state) ?? []);
@@ -45,10 +51,17 @@ export function searchIn(index: SearchIndex, query: string, context: GuideContex
     : { verdict, rules, marks: [] };
 }
 
-/** Throws a RangeError for a query longer than MAX_QUERY_LENGTH. */
-export function searchGuide(query: string, context: GuideContext): SearchResult {
+/**
+ * Takes any of the three languages; a word that two share is read in the likely one, by default
+ * the app's. Throws a RangeError for a query longer than MAX_QUERY_LENGTH.
+ */
+export function searchGuide(
+  query: string,
+  context: GuideContext,
+  likelyLanguage?: Language,
+): SearchResult {
   if (query.length > MAX_QUERY_LENGTH) {
     throw new RangeError(`A query has at most ${MAX_QUERY_LENGTH} characters.`);
   }
-  return searchIn(guideIndex(), query, context);
+  return searchIn(guideIndex(), query, context, likelyLanguage);
 }

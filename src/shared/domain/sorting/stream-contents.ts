@@ -1,8 +1,8 @@
 import highlights from '@/shared/data/guide/highlights.json';
 
-import { findItem } from '../guide';
 import type { SortStreamId, StreamId } from '../streams';
-import { toSortRule, type GuideContext, type SortRule } from './sort-rule';
+import { findRule } from './browse';
+import type { GuideContext, SortRule } from './sort-rule';
 
 export interface StreamContents {
   goesIn: SortRule[];
@@ -14,9 +14,8 @@ export function streamContents(streamId: StreamId, context: GuideContext): Strea
   // Only the calendar service knows what a round of its own takes.
   if (streamId === 'other') return { goesIn: [], staysOut: [] };
   const accepted: SortStreamId = streamId === 'christmas-tree' ? 'garden' : streamId;
-  const rules = highlights.streams[streamId]
-    .flatMap((id) => findItem(id) ?? [])
-    .map((item) => toSortRule(item, context));
+  const state = streamId === 'reuse' ? 'usable' : undefined;
+  const rules = highlights.streams[streamId].flatMap((id) => findRule(id, context, state) ?? []);
   return {
     goesIn: rules.filter((rule) => rule.streamId === accepted),
     staysOut: rules.filter((rule) => rule.streamId !== accepted),

@@ -1,0 +1,53 @@
+import { foreignTraits, type Evidence } from './evidence';
+import { areLeftoversHarmless } from './leftovers';
+import type { Match } from './match-term';
+import { isThing, type Query } from './query';
+import { clashes } from './traits';
+
+const TIE_MARGIN = 0.1;
+
+function explainsMore(first: Match, second: Match): boolean {
+  return second.unexplained.some(isThing) && !first.unexplained.some(isThing);
+}
+
+/** Whether another entry reads the query as well as the best one does. */
+function isRival(other: Match, best: Match, { language }: Query): boolean {
+  if (other.entry === best.entry || !other.isTrusted) return false;
+  const isTied = best.score - other.score < TIE_MARGIN && !explainsMore(best, other);
+  if (isTied && (other.isWhole || other.covered.length > best.covered.length)) return true;
+  if (!other.hasHead || other.covered.length < best.covered.length) return false;
+  // English "tongs" are not the French sandals.
+  const isFalseFriend = best.language !== language && other.language === language;
+  return isFalseFriend || !best.isWhole || explainsMore(other, best);
+}
+
+/** Whether the query gives the item a trait that it is unlikely to have in its stream. */
+function hasOddTrait(match: Match, { query, streamOf }: Evidence): boolean {
+  const streamId = streamOf(match.entry);
+  // In "pneu de vélo électrique", it may be the bike that is electric.
+  const owner = query.words.findLast((word) => word.link === 'about' && isThing(word));
+  const isOwnerElectric = query.words.some(
+    ({ trait, clause }) => trait === 'electric' && clause === owner?.clause,
+  );
+  return foreignTraits(match, query).some((trait) =>
+    trait === 'electric'
+      ? isOwnerElectric && !match.entry.hazard
+      : streamId && clashes(trait, streamId),
+  );
+}
+
+/** Whether nothing in the query, or in the other matches, could change the match's stream. */
+export function isCertain(match: Match, evidence: Evidence): boolean {
+  const { query, matches, streamOf } = evidence;
+  const rivals = matches.filter((other) => isRival(other, match, query));
+  if (rivals.some((rival) => streamOf(rival.entry) !== streamOf(match.entry))) return false;
+  if (match.isVerbatim) return true;
+
+  // Half a name ("tondeuse") is enough when several items agree, or when more words point to it.
+  const explained = query.words.filter(
+    (word) => isThing(word) && !match.unexplained.includes(word),
+  );
+  const isNamed = match.isWhole || rivals.length > 0 || explained.length > 1;
+  if (!isNamed || !match.isTrusted || !match.hasHead) return false;
+  return !hasOddTrait(match, evidence) && areLeftoversHarmless(match, evidence);
+}
