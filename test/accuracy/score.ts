@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { BAG_STREAM_IDS } from '@/shared/domain/search';
+import { isBag } from '@/shared/domain/search';
 import { searchGuide } from '@/shared/domain/sorting';
 
 import { contextAt } from '../support/guide';
@@ -30,7 +30,7 @@ export function scoreBatch(name) {
     sureButWrong: wrong.filter(({ verdict }) => verdict === 'sure'),
     hazardToBag: wrong.filter(
       ({ expected, streamId }) =>
-        expected.every((id) => HAZARD_STREAM_IDS.includes(id)) && BAG_STREAM_IDS.includes(streamId),
+        expected.every((id) => HAZARD_STREAM_IDS.includes(id)) && isBag(streamId),
     ),
   };
 }
