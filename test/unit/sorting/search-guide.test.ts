@@ -44,6 +44,8 @@ describe('searchGuide', () => {
     ['plastic fles met motorolie', 'hazardous'],
     ['fles met doodshoofd', 'hazardous'],
     ['bouteille avec huile', 'hazardous'],
+    ['verf of vernis', 'hazardous'],
+    ['éclairage', 'electronics'],
     ['fles met frietvet', 'park'],
     ['puin met asbest', 'park'],
     ['lege deo', 'pmd'],
@@ -80,6 +82,8 @@ describe('searchGuide', () => {
     ['a state that its bag refuses', 'volle colafles'],
     ['another item', 'krant en luier'],
     ['a word in another sense', 'fer à gaufrer les cols'],
+    ['a word that happens to end in an item', 'together'],
+    ['a state without an item', 'empty'],
     ['half a word', 'koffiez'],
   ])('only suggests for %s: %s', (_, query) => {
     expect(answer(query).verdict).toBe('unsure');

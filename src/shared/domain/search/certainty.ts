@@ -5,6 +5,8 @@ import { isThing, type Query } from './query';
 import { clashes } from './traits';
 
 const TIE_MARGIN = 0.1;
+/** Shorter words ("eau", "test") mean too much to stand for the items that happen to use them. */
+const MIN_TELLING_LENGTH = 6;
 
 function explainsMore(first: Match, second: Match): boolean {
   return second.unexplained.some(isThing) && !first.unexplained.some(isThing);
@@ -47,7 +49,8 @@ export function isCertain(match: Match, evidence: Evidence): boolean {
   const explained = query.words.filter(
     (word) => isThing(word) && !match.unexplained.includes(word),
   );
-  const isNamed = match.isWhole || rivals.length > 0 || explained.length > 1;
+  const isTelling = explained.some((word) => word.stem.length >= MIN_TELLING_LENGTH);
+  const isNamed = match.isWhole || (isTelling && rivals.length > 0) || explained.length > 1;
   if (!isNamed || !match.isTrusted || !match.hasHead) return false;
   return !hasOddTrait(match, evidence) && areLeftoversHarmless(match, evidence);
 }

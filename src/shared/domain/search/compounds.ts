@@ -8,8 +8,10 @@ const MIN_LONE_HEAD_LENGTH = 5;
 const JOINTS = ['', 's', 'en', 'n', 'e'];
 
 function isPart(text: string, vocabulary: Set<string>): boolean {
-  if (text.length < MIN_PART_LENGTH) return false;
-  return !isFunctionWord(text) && (vocabulary.has(stem(text)) || meaningOf(text) !== undefined);
+  if (isFunctionWord(text)) return false;
+  return (
+    vocabulary.has(stem(text)) || (text.length > MIN_PART_LENGTH && meaningOf(text) !== undefined)
+  );
 }
 
 function splitIn(text: string, vocabulary: Set<string>, maxParts: number): string[] | undefined {

@@ -1,5 +1,5 @@
 import type { SortStreamId } from '../streams';
-import { meaningOf, type Trait } from './lexicon';
+import { isPack, meaningOf, type Trait } from './lexicon';
 import type { Match } from './match-term';
 import { isThing, type Query } from './query';
 import { isAdded, type Word } from './read-words';
@@ -33,9 +33,10 @@ export function isBag(streamId: SortStreamId | undefined): boolean {
 export function othersNamed(match: Match, { matches }: Evidence): Match[] {
   const isLeft = (word: Word): boolean => !match.covered.includes(word);
   // A "bouteille d'huile" may be empty, but a "bouteille avec huile" is not.
+  const isContents = (word: Word): boolean => isAdded(word) && match.head.some(isPack);
   const addsSomething = ({ entry, covered }: Match): boolean =>
     covered.some((word) =>
-      entry.hazard ? isLeft(word) || isAdded(word) : isLeft(word) && isThing(word),
+      entry.hazard ? isLeft(word) || isContents(word) : isLeft(word) && isThing(word),
     );
   return matches.filter(
     (other) => other.entry !== match.entry && other.isWhole && addsSomething(other),

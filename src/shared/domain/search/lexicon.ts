@@ -12,7 +12,7 @@ export type Trait = ItemState | 'compostable' | 'gas-fired' | 'oversize';
  * what it held, and a `wrapping` is a container that can only be packaging. Any other word is a
  * `noun`; the few that are listed look like another role's.
  */
-export type Role = keyof typeof words.roles | 'trait';
+type Role = keyof typeof words.roles | 'trait';
 
 export interface Meaning {
   role: Role;

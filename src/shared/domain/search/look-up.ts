@@ -19,6 +19,7 @@ export const QUALITY = {
 
 const MIN_PREFIX_LENGTH = 3;
 
+const MIN_TRUSTED_END_LENGTH = 7;
 const MAX_COMPLETIONS = 10;
 
 /** A way to take one or more typed words as a word of the guide. */
@@ -121,7 +122,11 @@ function readUnknown(word: Word, completed: Found[], index: SearchIndex): ReadWo
   const found = corrections(word, index);
   const isCorrected = found.some(([, { quality }]) => quality === QUALITY.slip);
   const loose = isCorrected ? undefined : splitOffHead(word, index);
-  return loose ? { words: loose, found: asTyped(loose) } : { words: [word], found };
+  if (!loose) return { words: [word], found };
+  // A short end may be chance: "together" is no ether.
+  const isTelling = (loose.at(-1)?.stem.length ?? 0) >= MIN_TRUSTED_END_LENGTH;
+  const quality = isTelling ? QUALITY.slip : QUALITY.guess;
+  return { words: loose, found: loose.map((part) => [part.stem, { words: [part], quality }]) };
 }
 
 /** Asks MiniSearch for little: a prefix only for the last word, fuzzy only for unknown ones. */

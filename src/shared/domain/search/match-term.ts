@@ -59,12 +59,12 @@ export function matchTerm(entry: Entry, term: Term, query: Query): Match {
 
   const isVerbatim = term.folded === query.folded;
   const isWhole = missing.length === 0;
-  const isQueryHead = (word: Word): boolean => word === query.head;
+
+  const isHeadExplained = query.head !== undefined && !unexplained.includes(query.head);
   // Bare keywords come in any order: "oplader laptop".
-  const isShuffled =
-    isWhole && !unexplained.some(isQueryHead) && query.words.every(({ link }) => link === 'main');
+  const isShuffled = isWhole && isHeadExplained && query.words.every(({ link }) => link === 'main');
   const isOtherSense = hasOtherSense(covered, unexplained, query);
-  const hasHead = !isOtherSense && (isShuffled || head.some(isQueryHead));
+  const hasHead = !isOtherSense && (isShuffled || head.some((word) => word === query.head));
 
   let score = overlap.weight + weigh(related) * RELATED_WORD_SHARE;
   score -= weigh(missing) * COST.missingWord;
