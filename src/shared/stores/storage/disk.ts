@@ -27,8 +27,13 @@ export async function listRows(namePrefix = ''): Promise<string[]> {
 async function writeBatch(batch: Map<string, string>): Promise<void> {
   const rows = [...batch];
   if (rows.length === 0) return;
-  await AsyncStorage.multiSet(rows);
-  for (const [key, text] of rows) if (batch.get(key) === text) batch.delete(key);
+  batch.clear();
+  try {
+    await AsyncStorage.multiSet(rows);
+  } catch (error) {
+    for (const [key, text] of rows) if (!batch.has(key)) batch.set(key, text);
+    throw error;
+  }
 }
 
 /** Writes all that waits, earlier failures included, and tells whether it is now stored. */
