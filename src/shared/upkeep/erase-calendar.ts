@@ -9,7 +9,8 @@ import { renewalTurns } from './renew-reminders';
  */
 export async function eraseCalendar(services: Services): Promise<void> {
   queryClient.clear();
-  await renewalTurns.runExclusive(services.reminderScheduler.cancelAll);
-  await services.backgroundRefresh.stop();
-  services.fileSharing.removeFiles();
+  await Promise.all([
+    renewalTurns.runExclusive(services.reminderScheduler.cancelAll),
+    services.backgroundRefresh.stop(),
+  ]).finally(services.fileSharing.removeFiles);
 }

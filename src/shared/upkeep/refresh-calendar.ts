@@ -25,12 +25,12 @@ export async function refreshCalendar(services: Services): Promise<void> {
   await observer.refetch({ cancelRefetch: false });
   unsubscribe();
 
-  if (cachedSchedule(profile)?.data) await saveCalendarCache();
+  if (cachedSchedule(profile)?.data) void saveCalendarCache();
   await renewReminders(services.reminderScheduler);
 }
 
 /** Removing a query also cancels it, so a late reply for a former address goes nowhere. */
-async function dropFormerCalendars(): Promise<void> {
+function dropFormerCalendars(): void {
   const current = hashKey(scheduleKey(useProfileStore.getState().profile));
   const cache = queryClient.getQueryCache();
   const former = cache.findAll({
@@ -38,15 +38,15 @@ async function dropFormerCalendars(): Promise<void> {
     predicate: ({ queryHash }) => queryHash !== current,
   });
   for (const query of former) cache.remove(query);
-  if (former.length > 0) await saveCalendarCache();
+  if (former.length > 0) void saveCalendarCache();
 }
 
 /** Renews the reminders at once from what is known, and again after a refresh if one is due. */
 export async function catchUp(services: Services): Promise<void> {
   const { profile } = useProfileStore.getState();
   const cached = profile ? cachedSchedule(profile) : undefined;
+  dropFormerCalendars();
   await Promise.all([
-    dropFormerCalendars(),
     renewReminders(services.reminderScheduler),
     isRefreshDue(cached?.data, new Date(), cached?.errorUpdatedAt) && refreshCalendar(services),
   ]);
