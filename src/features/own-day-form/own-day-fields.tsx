@@ -8,7 +8,7 @@ import { OWN_DAY_STREAM_IDS, type Rhythm, WEEK_INTERVALS } from '@/shared/domain
 import { getStream } from '@/shared/domain/streams';
 import { useToday } from '@/shared/hooks/use-today';
 import { capitalise, formatDate, useLanguage } from '@/shared/i18n';
-import { Banner, Chip, Section, Select, streamIcon } from '@/shared/ui';
+import { Banner, ChoiceRow, RowGroup, Section, Select, streamIcon } from '@/shared/ui';
 
 const DAYS_TO_CHOOSE_FROM = 90;
 
@@ -28,31 +28,35 @@ export function OwnDayFields({ control }: { control: Control<Rhythm> }): ReactEl
   return (
     <>
       <Section title={t('stream')}>
+        <View role="radiogroup" aria-label={t('stream')}>
+          <RowGroup>
+            {OWN_DAY_STREAM_IDS.map((streamId) => (
+              <ChoiceRow
+                key={streamId}
+                {...streamIcon(streamId)}
+                title={getStream(streamId).label[language]}
+                selected={stream.field.value === streamId}
+                onPress={() => stream.field.onChange(streamId)}
+              />
+            ))}
+          </RowGroup>
+        </View>
         {stream.fieldState.invalid && (
           <Banner tone="danger" icon="alert-circle" message={t('streamMissing')} />
         )}
-        <View role="radiogroup" aria-label={t('stream')} className="flex-row flex-wrap gap-2">
-          {OWN_DAY_STREAM_IDS.map((streamId) => (
-            <Chip
-              key={streamId}
-              icon={streamIcon(streamId).icon}
-              label={getStream(streamId).label[language]}
-              selected={stream.field.value === streamId}
-              onPress={() => stream.field.onChange(streamId)}
-            />
-          ))}
-        </View>
       </Section>
       <Section title={t('rhythm')}>
-        <View role="radiogroup" aria-label={t('rhythm')} className="flex-row flex-wrap gap-2">
-          {WEEK_INTERVALS.map((weeks) => (
-            <Chip
-              key={weeks}
-              label={t(`every${weeks}`)}
-              selected={interval.field.value === weeks}
-              onPress={() => interval.field.onChange(weeks)}
-            />
-          ))}
+        <View role="radiogroup" aria-label={t('rhythm')}>
+          <RowGroup>
+            {WEEK_INTERVALS.map((weeks) => (
+              <ChoiceRow
+                key={weeks}
+                title={t(`every${weeks}`)}
+                selected={interval.field.value === weeks}
+                onPress={() => interval.field.onChange(weeks)}
+              />
+            ))}
+          </RowGroup>
         </View>
         <Select
           label={t('firstDate')}

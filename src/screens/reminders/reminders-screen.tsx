@@ -8,6 +8,7 @@ import { switchReminders } from '@/shared/stores/reminders';
 import { colours } from '@/shared/theme';
 import { RowGroup, Screen, ScreenHeader, Section, SwitchRow } from '@/shared/ui';
 
+import { ExactAlarmHint } from './exact-alarm-hint';
 import { ReminderStatus } from './reminder-status';
 import { StreamSwitches } from './stream-switches';
 import { TestReminderButton } from './test-reminder-button';
@@ -39,7 +40,12 @@ export function RemindersScreen(): ReactElement {
             />
           </Section>
           <StreamSwitches />
-          {permission === 'granted' && <TestReminderButton />}
+          {permission === 'granted' && (
+            <>
+              <TestReminderButton />
+              <ExactAlarmHint />
+            </>
+          )}
         </>
       )}
     </Screen>

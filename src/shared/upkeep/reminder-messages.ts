@@ -26,7 +26,10 @@ export function wordReminder(reminder: Reminder, language: Language): ReminderMe
     kind,
     audible,
     title: t(`titles.${kind}`, { streams: streams.join(', ') }),
-    body: [t('collectedOn', { date }), ...collectionNotes(collection, language)].join(' '),
+    body:
+      kind === 'put-out'
+        ? t('collectedTonight', { until: collection.putOut?.until })
+        : [t('collectedOn', { date }), ...collectionNotes(collection, language)].join(' '),
   };
 }
 

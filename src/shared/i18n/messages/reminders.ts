@@ -5,6 +5,7 @@ export const reminders = defineMessages({
     channel: 'Collection reminders',
     titles: { 'day-before': 'Tomorrow: {{streams}}', 'put-out': 'Put out now: {{streams}}' },
     collectedOn: 'Collection on {{date}}.',
+    collectedTonight: 'The truck comes this evening. Put it out before {{until}}.',
     notes: {
       onRequest: 'On request only: book first.',
       moved: 'Moved from {{date}}.',
@@ -30,7 +31,7 @@ export const reminders = defineMessages({
     streams: 'Remind me about',
     setUntil: 'Reminders set until {{date}}',
     extended: 'They are extended each time you open the app.',
-    next: '{{day}} at {{time}}',
+    next: 'Reminder: {{day}} at {{time}}',
     noDates: 'No dates at the moment',
     nothingSet: {
       title: 'No reminders set',
@@ -41,12 +42,14 @@ export const reminders = defineMessages({
       message: 'Sortenda needs your permission to send notifications.',
       allow: 'Allow notifications',
     },
+    late: 'Reminders coming late? Allow “Alarms & reminders” for Sortenda.',
     failed: 'Your phone did not accept all reminders',
   },
   nl: {
     channel: 'Herinneringen aan ophalingen',
     titles: { 'day-before': 'Morgen: {{streams}}', 'put-out': 'Zet nu buiten: {{streams}}' },
     collectedOn: 'Ophaling op {{date}}.',
+    collectedTonight: 'De ophaling is vanavond. Zet het buiten vóór {{until}}.',
     notes: {
       onRequest: 'Enkel op afroep: vraag eerst aan.',
       moved: 'Verplaatst van {{date}}.',
@@ -72,7 +75,7 @@ export const reminders = defineMessages({
     streams: 'Herinner mij aan',
     setUntil: 'Herinneringen ingesteld tot {{date}}',
     extended: 'Ze worden verlengd telkens als je de app opent.',
-    next: '{{day}} om {{time}}',
+    next: 'Herinnering: {{day}} om {{time}}',
     noDates: 'Momenteel geen datums',
     nothingSet: {
       title: 'Geen herinneringen ingesteld',
@@ -83,6 +86,7 @@ export const reminders = defineMessages({
       message: 'Sortenda heeft je toestemming nodig om meldingen te sturen.',
       allow: 'Meldingen toestaan',
     },
+    late: 'Komen je herinneringen te laat? Sta ‘Wekkers en herinneringen’ toe voor Sortenda.',
     failed: 'Je telefoon aanvaardde niet alle herinneringen',
   },
   fr: {
@@ -92,6 +96,7 @@ export const reminders = defineMessages({
       'put-out': 'À sortir maintenant : {{streams}}',
     },
     collectedOn: 'Collecte le {{date}}.',
+    collectedTonight: 'Le camion passe ce soir. À sortir avant {{until}}.',
     notes: {
       onRequest: 'Uniquement sur demande : réservez d’abord.',
       moved: 'Remplace celle du {{date}}.',
@@ -117,7 +122,7 @@ export const reminders = defineMessages({
     streams: 'Me prévenir pour',
     setUntil: 'Rappels programmés jusqu’au {{date}}',
     extended: 'Ils sont prolongés chaque fois que vous ouvrez l’app.',
-    next: '{{day}} à {{time}}',
+    next: 'Rappel : {{day}} à {{time}}',
     noDates: 'Aucune date pour le moment',
     nothingSet: {
       title: 'Aucun rappel programmé',
@@ -128,6 +133,7 @@ export const reminders = defineMessages({
       message: 'Sortenda a besoin de votre autorisation pour envoyer des notifications.',
       allow: 'Autoriser les notifications',
     },
+    late: 'Vos rappels arrivent en retard ? Autorisez « Alarmes et rappels » pour Sortenda.',
     failed: 'Votre téléphone n’a pas accepté tous les rappels',
   },
 });
