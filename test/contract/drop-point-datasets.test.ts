@@ -20,7 +20,9 @@ describe('the table', () => {
   });
 
   test('has unique rows that each cover some municipality', () => {
-    const used = MUNICIPALITIES.flatMap((town) => datasetsCovering(placeIn(town, town.postcodes[0])));
+    const used = MUNICIPALITIES.flatMap((town) =>
+      datasetsCovering(placeIn(town, town.postcodes[0])),
+    );
 
     expect(new Set(used.map(({ id }) => id)).size).toBe(DATASETS.length);
   });
@@ -35,18 +37,40 @@ describe('the table', () => {
 describe('GeoJSON', () => {
   test('merges the containers on one spot and names it after its street', async () => {
     const properties = { nom: '31', RUE: "RUE DE L'ÉTANG", n_rue: 4, cp: '5000', ville: 'NAMUR' };
-    server.answer(() => geoJson(feature(50.46, 4.86, properties), feature(50.46, 4.86004, properties)));
+    server.answer(() =>
+      geoJson(feature(50.46, 4.86, properties), feature(50.46, 4.86004, properties)),
+    );
 
     expect(await read('5000', 'bep-glass')).toEqual([
-      { id: 'glass-bank:bep-glass:0', type: 'glass', name: "Rue de l'Étang 4", street: "Rue de l'Étang 4", town: '5000 Namur', lat: 50.46, lng: 4.86, hours: null, streams: ['glass'] },
+      {
+        id: 'glass-bank:bep-glass:0',
+        type: 'glass',
+        name: "Rue de l'Étang 4",
+        street: "Rue de l'Étang 4",
+        town: '5000 Namur',
+        lat: 50.46,
+        lng: 4.86,
+        hours: null,
+        streams: ['glass'],
+      },
     ]);
-    expect(server.requests[0].path).toBe('/api/explore/v2.1/catalog/datasets/repertoire-des-bulles-a-verre/exports/geojson');
+    expect(server.requests[0].path).toBe(
+      '/api/explore/v2.1/catalog/datasets/repertoire-des-bulles-a-verre/exports/geojson',
+    );
   });
 
   test('needs no property, and skips features without a plausible point', async () => {
     const polygon = { type: 'Polygon', coordinates: [[[5.5, 50.6]]] };
     server.answer(() =>
-      geoJson(feature(50.7, 5.6, { unheard_of: 1, name: {} }), feature(50.63, 5.57, null), { geometry: null }, { geometry: polygon }, feature(0, 0), feature(5.57, 50.63), null),
+      geoJson(
+        feature(50.7, 5.6, { unheard_of: 1, name: {} }),
+        feature(50.63, 5.57, null),
+        { geometry: null },
+        { geometry: polygon },
+        feature(0, 0),
+        feature(5.57, 50.63),
+        null,
+      ),
     );
 
     expect(await read('4000', 'liege-textile')).toMatchObject(
@@ -56,7 +80,9 @@ describe('GeoJSON', () => {
 
   test("takes a province's export of 3 MB", async () => {
     const description = 'x'.repeat(1400);
-    const banks = Array.from({ length: 2000 }, (_, n) => feature(50 + n / 3000, 4.8, { description }));
+    const banks = Array.from({ length: 2000 }, (_, n) =>
+      feature(50 + n / 3000, 4.8, { description }),
+    );
     server.answer(() => geoJson(...banks));
 
     expect(await read('5000', 'bep-glass')).toHaveLength(2000);
@@ -74,17 +100,31 @@ describe('GeoJSON', () => {
 });
 
 describe('ArcGIS', () => {
-  const bank = (y) => ({ geometry: { x: 4.4, y }, attributes: { STRAATNAAM: 'SINT-JANSKAAI', huisnummer: null, Postcode: '2000' } });
+  const bank = (y) => ({
+    geometry: { x: 4.4, y },
+    attributes: { STRAATNAAM: 'SINT-JANSKAAI', huisnummer: null, Postcode: '2000' },
+  });
 
   test('reads x as the longitude', async () => {
     server.answer(() => ({ features: [bank(51.22), { geometry: { rings: [] }, attributes: {} }] }));
 
-    expect(await read('2000', 'antwerp-glass')).toMatchObject([{ type: 'glass', name: 'Sint-Janskaai', town: '2000', lat: 51.22, lng: 4.4 }]);
-    expect(server.requests[0].query).toEqual({ where: '1=1', outFields: '*', outSR: '4326', f: 'json' });
+    expect(await read('2000', 'antwerp-glass')).toMatchObject([
+      { type: 'glass', name: 'Sint-Janskaai', town: '2000', lat: 51.22, lng: 4.4 },
+    ]);
+    expect(server.requests[0].query).toEqual({
+      where: '1=1',
+      outFields: '*',
+      outSR: '4326',
+      f: 'json',
+    });
   });
 
   test('goes on where the server cut the list short', async () => {
-    server.answer(({ query }) => query.resultOffset === '1' ? { features: [bank(51.23)] } : { features: [bank(51.22)], exceededTransferLimit: true });
+    server.answer(({ query }) =>
+      query.resultOffset === '1'
+        ? { features: [bank(51.23)] }
+        : { features: [bank(51.22)], exceededTransferLimit: true },
+    );
 
     expect(await read('2000', 'antwerp-glass')).toHaveLength(2);
   });
@@ -104,7 +144,9 @@ describe('Recupel', () => {
     server.answer(() => geoJson(recupelPoint('In Arlon', 49.68, 5.81, 'RecyclePointLamps')));
 
     expect(await read('9000', 'recupel')).toEqual([]);
-    expect(server.requests[0].query.where).toMatch(/^in_bbox\(point_geo,50\.88\d*,3\.45\d*,51\.21\d*,3\.97\d*\)$/);
+    expect(server.requests[0].query.where).toMatch(
+      /^in_bbox\(point_geo,50\.88\d*,3\.45\d*,51\.21\d*,3\.97\d*\)$/,
+    );
   });
 
   test('tells its kinds apart, and leaves out scrap firms and mere shops', async () => {

@@ -1,4 +1,10 @@
-import { dropPointFeeds, geoJson, onePage, recupelPoint, recyclePark } from '../support/drop-point-feeds';
+import {
+  dropPointFeeds,
+  geoJson,
+  onePage,
+  recupelPoint,
+  recyclePark,
+} from '../support/drop-point-feeds';
 import { rawReply, serveHttps } from '../support/https-server';
 import { runProbe } from '../support/run-probe';
 
@@ -27,7 +33,11 @@ test('lists what the working sources give, nearest first and each park once', as
     { type: 'collection', name: 'Lamp shop', km: expect.closeTo(1.15) },
     { type: 'park', name: 'Park Noord', hours: 'Tu 09:00-17:00', km: expect.closeTo(3.36) },
   ]);
-  expect(results[0].feeds).toContainEqual({ id: 'antwerp-parks', count: 0, failure: expect.stringContaining('HTTP status 500') });
+  expect(results[0].feeds).toContainEqual({
+    id: 'antwerp-parks',
+    count: 0,
+    failure: expect.stringContaining('HTTP status 500'),
+  });
 });
 
 test('fails with each cause when no source gives a point', async () => {

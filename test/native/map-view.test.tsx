@@ -60,14 +60,24 @@ test('moves once it is ready, and then only for a different frame', () => {
 });
 
 test('reports a pressed marker and a pan', () => {
-  const marker = { id: 'a', lat: 50.5, lng: 4.5, label: 'Kerkstraat', colour: '#45DCC8', onPress: jest.fn() };
+  const marker = {
+    id: 'a',
+    lat: 50.5,
+    lng: 4.5,
+    label: 'Kerkstraat',
+    colour: '#45DCC8',
+    onPress: jest.fn(),
+  };
   const onMoved = jest.fn();
   render(mapWith({ markers: [marker], onMoved }));
 
   fireEvent.press(screen.getByLabelText('Kerkstraat'));
   fireEvent(screen.getByTestId('map'), 'regionChangeComplete', { latitude: 50.2, longitude: 4.1 });
 
-  expect(screen.getByLabelText('Kerkstraat').props.coordinate).toEqual({ latitude: 50.5, longitude: 4.5 });
+  expect(screen.getByLabelText('Kerkstraat').props.coordinate).toEqual({
+    latitude: 50.5,
+    longitude: 4.5,
+  });
   expect(marker.onPress).toHaveBeenCalled();
   expect(onMoved).toHaveBeenCalledWith({ lat: 50.2, lng: 4.1 });
 });

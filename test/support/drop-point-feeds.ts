@@ -29,7 +29,11 @@ export const recyclePark = (name, latitude, longitude, extra = {}) => ({
   latitude,
   longitude,
   openingPeriods: [
-    { from: '2027-01-01T00:00:00.000Z', until: '2027-12-31T00:00:00.000Z', openingDays: [openingDay(2, '09:00-17:00')] },
+    {
+      from: '2027-01-01T00:00:00.000Z',
+      until: '2027-12-31T00:00:00.000Z',
+      openingDays: [openingDay(2, '09:00-17:00')],
+    },
   ],
   ...extra,
 });

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-
 import { DrawnTown } from './drawn-town';
 
 const PIN = 'M13 33 C10 26 1 21 1 13 a12 12 0 0 1 24 0 c0 8 -9 13 -12 20Z';

@@ -2,7 +2,6 @@ import { colours } from '@/shared/theme';
 import type { ReactElement } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
-
 const WATER = '#0F2733';
 
 const SIDE_STREETS = Array.from({ length: 24 }, (_, index) => {

@@ -1,11 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  QueryClient,
-  queryOptions,
-  useQueries,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Place } from '@/shared/domain/address';
 import {
@@ -34,12 +28,6 @@ interface DropPoints {
   retry: () => void;
 }
 
-// A client of its own keeps these queries out of the calendar's row. A query that loses its screen,
-// after a move or an erase, is cancelled and forgotten.
-const client = new QueryClient({
-  defaultOptions: { queries: { gcTime: 0, retry: false, networkMode: 'always' } },
-});
-
 function combine(queries: FeedQuery[]): { queries: FeedQuery[]; points: DropPoint[] } {
   return { queries, points: mergePoints(queries.flatMap(({ data = [] }) => data)) };
 }
@@ -50,23 +38,25 @@ export function useDropPoints(place: Place, type: DropPointType | undefined): Dr
   const focused = useIsFocused();
   const now = useNow();
 
-  const { isSuccess: restored } = useQuery(
-    { queryKey: ['restore'], queryFn: () => loadPointLists().then(() => true) },
-    client,
-  );
+  const { isSuccess: restored } = useQuery({
+    queryKey: ['saved-drop-points'],
+    queryFn: () => loadPointLists().then(() => true),
+  });
   const feeds = restored ? dropPointSource.feedsFor(place) : [];
   const options = feeds.map((feed) => {
     const saved = (): PointList | undefined => savedPointList(place, feed.id);
     return queryOptions({
-      queryKey: [areaOf(place), feed.id],
+      queryKey: ['drop-points', areaOf(place), feed.id],
       queryFn: ({ signal }) => refreshFeed(feed, place, signal),
       initialData: () => saved()?.points,
       initialDataUpdatedAt: () => saved()?.fetchedAt,
+      // The store is the cache, so no second copy outlives a move or an erase.
+      gcTime: 0,
       enabled: ({ state }) =>
         online && focused && isListDue(state.dataUpdatedAt, state.errorUpdatedAt, now.getTime()),
     });
   });
-  const { queries, points } = useQueries({ queries: options, combine }, client);
+  const { queries, points } = useQueries({ queries: options, combine });
 
   const progress = feeds.map((feed, index) => ({
     ...feed,

@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 
-import { boxAround, directionsUrl, haversineKm, MAX_MARKERS, pointsToMark, radiusToShow, whereaboutsFrom } from '@/shared/domain/geo';
+import {
+  boxAround,
+  directionsUrl,
+  haversineKm,
+  MAX_MARKERS,
+  pointsToMark,
+  radiusToShow,
+  whereaboutsFrom,
+} from '@/shared/domain/geo';
 
 const SEEDED = { seed: 9000, numRuns: 100 };
 const GHENT = { lat: 51.05, lng: 3.7167 };
@@ -17,7 +25,13 @@ test('measures known distances', () => {
 
 test('a detour is never shorter', () => {
   fc.assert(
-    fc.property(inBelgium, inBelgium, inBelgium, (from, via, to) => haversineKm(from, to) <= haversineKm(via, from) + haversineKm(via, to) + 1e-9),
+    fc.property(
+      inBelgium,
+      inBelgium,
+      inBelgium,
+      (from, via, to) =>
+        haversineKm(from, to) <= haversineKm(via, from) + haversineKm(via, to) + 1e-9,
+    ),
     SEEDED,
   );
 });
@@ -55,9 +69,16 @@ test.each([
 test('measures from the user in Belgium, and otherwise from home', () => {
   const nearby = { lat: 51.04, lng: 3.73 };
 
-  expect(whereaboutsFrom(nearby, GHENT)).toEqual({ state: 'near-home', origin: nearby, userPosition: nearby });
+  expect(whereaboutsFrom(nearby, GHENT)).toEqual({
+    state: 'near-home',
+    origin: nearby,
+    userPosition: nearby,
+  });
   expect(whereaboutsFrom(BRUSSELS, GHENT)).toMatchObject({ state: 'away', origin: BRUSSELS });
-  expect(whereaboutsFrom({ lat: 48.86, lng: 2.35 }, GHENT)).toEqual({ state: 'abroad', origin: GHENT });
+  expect(whereaboutsFrom({ lat: 48.86, lng: 2.35 }, GHENT)).toEqual({
+    state: 'abroad',
+    origin: GHENT,
+  });
   expect(whereaboutsFrom('blocked', GHENT)).toEqual({ state: 'blocked', origin: GHENT });
 });
 

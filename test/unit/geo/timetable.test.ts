@@ -4,8 +4,16 @@ const onTuesdays = (...slots) => [[], slots, [], [], [], [], []];
 
 const timetable = {
   periods: [
-    { firstDay: '2027-01-01', lastDay: '2027-12-28', week: onTuesdays({ from: '09:00', until: '12:00' }, { from: '13:00', until: '17:00' }) },
-    { firstDay: '2027-07-01', lastDay: '2027-08-31', week: onTuesdays({ from: '07:00', until: '14:00' }) },
+    {
+      firstDay: '2027-01-01',
+      lastDay: '2027-12-28',
+      week: onTuesdays({ from: '09:00', until: '12:00' }, { from: '13:00', until: '17:00' }),
+    },
+    {
+      firstDay: '2027-07-01',
+      lastDay: '2027-08-31',
+      week: onTuesdays({ from: '07:00', until: '14:00' }),
+    },
   ],
   exceptions: [{ date: '2027-01-19', slots: [] }],
 };

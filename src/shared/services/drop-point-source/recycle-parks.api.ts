@@ -28,14 +28,15 @@ export async function fetchRecycleParks(
   const language = getAssociation(place.associationId).region === 'flanders' ? 'nl' : 'fr';
 
   const lists = await Promise.all(
-    zipcodes.map(({ id }) =>
+    zipcodes.map(({ id, available }) =>
       readRecyclePages(http, {
         path: '/collection-points/recycling-parks',
         params: { zipcode: id, language, size: PAGE_SIZE },
         schema: z.unknown(),
       }).catch((error: unknown) => {
-        // After a merger, only one of a postcode's ids may still work.
-        if (zipcodes.length > 1 && hasStatus(error, 400, 404)) return [];
+        // Such as an id from before a merger, or one in Brussels or Limburg.
+        const mayBeUnknown = zipcodes.length > 1 || !available;
+        if (mayBeUnknown && hasStatus(error, 400, 404)) return [];
         throw error;
       }),
     ),
