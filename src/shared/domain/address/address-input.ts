@@ -35,3 +35,13 @@ export const houseNumberSchema = z
   .string()
   .overwrite((typed) => HOUSE_NUMBER.exec(foldText(typed))?.slice(1).join('').toUpperCase() ?? '')
   .min(1, stopWith('houseNumberMalformed'));
+
+const STREET_THEN_NUMBER =
+  /^(.*?\D)[\s,]+(\d{1,4} ?[a-z]?(?:[\s,/-]*(?:bus|bte|bo[iî]te|box|b|\/)\.? ?\w*)?)$/i;
+
+/** People often type the house number after the street, as on an envelope. */
+export function splitStreetLine(typed: string): { street: string; houseNumber?: string } {
+  const line = typed.trim();
+  const [, street = line, houseNumber] = STREET_THEN_NUMBER.exec(line) ?? [];
+  return { street, houseNumber };
+}

@@ -1,0 +1,2 @@
+export * from './address-step';
+export * from './use-address-form';

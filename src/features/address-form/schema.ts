@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { houseNumberSchema, postcodeSchema, type Street } from '@/shared/domain/address';
+
+export const addressFormSchema = z.object({
+  postcode: postcodeSchema,
+  municipalityId: z.string(),
+  streetQuery: z.string(),
+  street: z.custom<Street>().nullable(),
+  houseNumber: houseNumberSchema,
+});
+
+export type AddressFormValues = z.infer<typeof addressFormSchema>;

@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import {
+  getMunicipality,
+  hasStreet,
+  type Home,
+  type Place,
+  placeIn,
+  postcodeSchema,
+} from '@/shared/domain/address';
+
+import { addressFormSchema, type AddressFormValues } from './schema';
+
+export interface AddressForm extends UseFormReturn<AddressFormValues> {
+  /** The place for the entered postcode, which must be valid by then. */
+  placeFor: (municipalityId: string) => Place;
+}
+
+const BLANK: AddressFormValues = {
+  postcode: '',
+  municipalityId: '',
+  streetQuery: '',
+  street: null,
+  houseNumber: '',
+};
+
+function valuesOf(home: Home): AddressFormValues {
+  const { postcode, municipalityId } = home;
+  if (!hasStreet(home)) return { ...BLANK, postcode, municipalityId };
+  const { streetId: id, streetName: name, areaId, houseNumber } = home;
+  return { postcode, municipalityId, streetQuery: name, street: { id, name, areaId }, houseNumber };
+}
+
+export function useAddressForm(current?: Home): AddressForm {
+  const form = useForm({
+    resolver: zodResolver(addressFormSchema),
+    mode: 'onChange',
+    defaultValues: current ? valuesOf(current) : BLANK,
+  });
+
+  function placeFor(municipalityId: string): Place {
+    const postcode = postcodeSchema.parse(form.getValues('postcode'));
+    // A household that corrected its association keeps that for as long as it stays.
+    return current?.postcode === postcode && current.municipalityId === municipalityId
+      ? { postcode, municipalityId, associationId: current.associationId }
+      : placeIn(getMunicipality(municipalityId), postcode);
+  }
+
+  return { ...form, placeFor };
+}
