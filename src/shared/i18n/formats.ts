@@ -1,4 +1,4 @@
-import { type IsoDate, shiftDate } from '@/shared/domain/dates';
+import { daysBetween, type IsoDate } from '@/shared/domain/dates';
 import type { Language, Localized } from '@/shared/domain/text';
 
 import { i18n } from './i18n';
@@ -32,11 +32,14 @@ export function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** "Yesterday", "Today" or "Tomorrow", else the weekday and the date. */
+/** "yesterday", "today" or "tomorrow", else the weekday and the date. */
+export function formatDayInSentence(date: IsoDate, today: IsoDate, language: Language): string {
+  const nearDay = (['yesterday', 'today', 'tomorrow'] as const)[daysBetween(today, date) + 1];
+  return nearDay
+    ? i18n.t(nearDay, { lng: language }).toLowerCase()
+    : formatDate(date, 'weekdayDayMonth', language);
+}
+
 export function formatDay(date: IsoDate, today: IsoDate, language: Language): string {
-  const t = i18n.getFixedT(language);
-  if (date === today) return t('today');
-  if (date === shiftDate(today, 1)) return t('tomorrow');
-  if (date === shiftDate(today, -1)) return t('yesterday');
-  return capitalise(formatDate(date, 'weekdayDayMonth', language));
+  return capitalise(formatDayInSentence(date, today, language));
 }

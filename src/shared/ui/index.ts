@@ -6,6 +6,7 @@ export * from './dialog';
 export * from './empty-state';
 export * from './glass';
 export * from './icon';
+export * from './icon-line';
 export * from './loading';
 export * from './logo';
 export * from './progress-bar';

@@ -112,3 +112,8 @@ export function RowGroup({ children }: PropsWithChildren): ReactElement {
     </View>
   );
 }
+
+/** A row that leaves the app. */
+export function LinkRow(props: RowContent & { onPress: () => void }): ReactElement {
+  return <Row {...props} role="link" trailing={<Icon name="open-in-new" size={18} />} />;
+}

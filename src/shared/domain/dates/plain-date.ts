@@ -12,3 +12,9 @@ export function shiftDate(date: IsoDate, days: number): IsoDate {
 export function daysBetween(from: IsoDate, to: IsoDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
+
+export function firstOfMonth(date: IsoDate, monthsLater = 0): IsoDate {
+  const first = new Date(date);
+  first.setUTCMonth(first.getUTCMonth() + monthsLater, 1);
+  return first.toISOString().slice(0, 10);
+}

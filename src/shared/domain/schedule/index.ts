@@ -1,4 +1,5 @@
 export * from './collection';
+export * from './collection-days';
 export * from './collection-name';
 export * from './own-day';
 export * from './refresh-policy';

@@ -1,0 +1,3 @@
+export * from './collection-list';
+export * from './day-card';
+export * from './next-collection-card';
