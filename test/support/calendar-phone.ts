@@ -70,7 +70,7 @@ function loadApp(storage, appState) {
  * A phone without screens. Its disk, clock and notification queue outlive the app, whose modules
  * are `phone.app`. `phone.beforeWrite` runs ahead of each change to the queue.
  */
-export function createPhone(fetchSchedule, now = '2027-01-12T10:00:00+01:00') {
+function createPhone(fetchSchedule, now = '2027-01-12T10:00:00+01:00') {
   jest.useFakeTimers({ now: new Date(now), doNotFake: REAL_TIMERS as never });
   const disk = new Map();
   const online = createStore(() => true);
