@@ -2,18 +2,24 @@ import '@expo/metro-runtime';
 
 import { Root } from '@/root/root';
 import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
 
-
 import { SampleDataControl } from './control/sample-data-control';
-import { devServices } from './services';
+import { useScenarioStore } from './scenario.store';
+import { devServices, devServicesWithoutKeys } from './services';
 
 // Phones take inactive tabs off the screen by default; a browser must be told to.
 enableScreens();
 
-registerRootComponent(() => (
-  <>
-    <Root services={devServices} />
-    <SampleDataControl />
-  </>
-));
+function DevApp(): ReactElement {
+  const withoutKeys = useScenarioStore((scenarios) => scenarios['no-keys']);
+  return (
+    <>
+      <Root services={withoutKeys ? devServicesWithoutKeys : devServices} />
+      <SampleDataControl />
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

@@ -1,6 +1,5 @@
 import type { Services } from '@/shared/services';
 
-import { inScenario } from './scenario.store';
 import { idleBackgroundRefresh } from './stand-ins/background-refresh';
 import { scenarioConnectivity } from './stand-ins/connectivity';
 import { DrawnMap } from './stand-ins/drawn-map/drawn-map';
@@ -19,8 +18,8 @@ export const devServices: Services = {
   connectivity: scenarioConnectivity,
   dropPointSource: sampleDropPointSource,
   locator: sampleLocator,
-  get MapView() {
-    return inScenario('no-keys') ? null : DrawnMap;
-  },
+  MapView: DrawnMap,
   systemLinks: browserSystemLinks,
 };
+
+export const devServicesWithoutKeys: Services = { ...devServices, MapView: null };

@@ -105,7 +105,9 @@ test('where no list exists, the map says so and offers the nearest park', async 
 });
 
 test('without a Maps key, the list stands alone', async ({ page }) => {
-  await openApp(page, { path: '/map', scenario: 'no-keys' });
+  await openApp(page, { path: '/map' });
+
+  await toggleScenario(page, 'Maps key');
 
   await expect(rows(page).nth(5)).toBeInViewport();
   await expect(drawnMap(page)).toHaveCount(0);

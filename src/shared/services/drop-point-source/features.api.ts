@@ -7,7 +7,7 @@ import { ServiceError } from '../service-error';
 import type { Dataset } from './datasets';
 import { geoJsonPointSchema, type Properties, propertiesSchema } from './properties';
 
-export type Feature = Position & { properties: Properties };
+type Feature = Position & { properties: Properties };
 
 type FeatureReader = (http: HttpClient, dataset: Dataset, homeArea: Box) => Promise<Feature[]>;
 

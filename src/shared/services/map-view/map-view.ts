@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Box, Position } from '@/shared/domain/geo';
 
-export interface MapMarker extends Position {
+interface MapMarker extends Position {
   id: string;
   label: string;
   colour: string;
