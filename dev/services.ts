@@ -8,6 +8,8 @@ import { devFileSharing } from './stand-ins/file-sharing';
 import { sampleLocator } from './stand-ins/locator';
 import { scenarioReminderScheduler } from './stand-ins/reminder-scheduler';
 import { sampleScheduleSource } from './stand-ins/schedule-source';
+import { browserPhotoSource } from './stand-ins/photo-source';
+import { fixedClassifier } from './stand-ins/sort-classifier';
 import { browserSystemLinks } from './stand-ins/system-links';
 
 export const devServices: Services = {
@@ -15,6 +17,10 @@ export const devServices: Services = {
   reminderScheduler: scenarioReminderScheduler,
   backgroundRefresh: idleBackgroundRefresh,
   fileSharing: devFileSharing,
+  photoSource: browserPhotoSource,
+  get sortClassifier() {
+    return inScenario('no-keys') ? null : fixedClassifier;
+  },
   connectivity: scenarioConnectivity,
   dropPointSource: sampleDropPointSource,
   locator: sampleLocator,

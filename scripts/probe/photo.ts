@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { answerPhoto } from '@/shared/domain/sorting';
-import { createChatClassifier } from '@/shared/services/sort-classifier/chat-classifier';
+import { classifierAt } from '@/shared/services/sort-classifier/configured-classifier';
 
 import type { Probe } from './command';
 import { concerning } from './failure';
@@ -15,12 +15,7 @@ export async function photo({ http, options, files, print }: Probe): Promise<voi
   if (!baseUrl) throw new Error('No photo endpoint: set EXPO_PUBLIC_PHOTO_URL or pass --origin');
   if (files.length === 0) throw new Error('Name at least one JPEG file');
 
-  const classifier = createChatClassifier(http, {
-    baseUrl,
-    // A server that holds one model ignores its name.
-    model: process.env.EXPO_PUBLIC_PHOTO_MODEL || 'default',
-    apiKey: process.env.EXPO_PUBLIC_PHOTO_KEY,
-  });
+  const classifier = classifierAt(http, baseUrl);
 
   for (const file of files) {
     await concerning(file, async () => {

@@ -18,6 +18,7 @@ export function useUpkeep(): void {
   // Starting again at midnight brings another day into the plan.
   useEffect(() => startUpkeep(services), [services, today]);
   useEffect(() => services.reminderScheduler.onTap(openCalendar), [services]);
+  useEffect(() => services.photoSource.sweep(), [services]);
   useEffect(() => {
     // The app works without either, and the next launch tries again.
     services.backgroundRefresh

@@ -1,11 +1,58 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
-import { Screen, ScreenHeader } from '@/shared/ui';
+import { GuideBrowser, ItemShortcuts, SearchResults } from '@/features/item-search';
+import { PhotoScan } from '@/features/photo-scan';
+import { prepareSearch } from '@/shared/domain/sorting';
+import { useOnline } from '@/shared/hooks/use-online';
+import { useServices } from '@/shared/services';
+import { Banner, Screen, ScreenHeader, TextField } from '@/shared/ui';
 
 export function ScanScreen(): ReactElement {
+  const { t } = useTranslation('scan');
+  const { sortClassifier } = useServices();
+  const online = useOnline();
+  const searchField = useRef<TextInput>(null);
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+
+  useEffect(() => {
+    const task = requestIdleCallback(prepareSearch);
+    return () => cancelIdleCallback(task);
+  }, []);
+
   return (
     <Screen>
-      <ScreenHeader title="Scan" />
+      <ScreenHeader title={t('title')} subtitle={t('subtitle')} />
+      {!online && <Banner tone="warning" icon="wifi-off" message={t('offline')} />}
+      <TextField
+        ref={searchField}
+        icon="magnify"
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {query ? (
+        <SearchResults query={query} />
+      ) : (
+        <>
+          {sortClassifier ? (
+            <PhotoScan classifier={sortClassifier} onSearch={() => searchField.current?.focus()} />
+          ) : (
+            <Banner
+              icon="camera-off-outline"
+              title={t('problem.misconfigured.title')}
+              message={t('problem.misconfigured.message')}
+            />
+          )}
+          <ItemShortcuts />
+          <GuideBrowser />
+        </>
+      )}
     </Screen>
   );
 }

@@ -11,6 +11,8 @@ import { configuredMapView } from './map-view/configured-map-view';
 import { createExpoReminderScheduler } from './reminder-scheduler/expo-reminder-scheduler';
 import { createPublicScheduleSource } from './schedule-source/public-schedule-source';
 import type { Services } from './services';
+import { expoPhotoSource } from './photo-source/expo-photo-source';
+import { configuredClassifier } from './sort-classifier/configured-classifier';
 import { expoSystemLinks } from './system-links/expo-system-links';
 
 export function createProductionServices(): Services {
@@ -25,6 +27,8 @@ export function createProductionServices(): Services {
     reminderScheduler: createExpoReminderScheduler(),
     backgroundRefresh: expoBackgroundRefresh,
     fileSharing: expoFileSharing,
+    photoSource: expoPhotoSource,
+    sortClassifier: configuredClassifier(http),
     connectivity: createNetInfoConnectivity(),
     dropPointSource: createPublicDropPointSource(http),
     locator: expoLocator,

@@ -8,6 +8,8 @@ import type { Locator } from './locator';
 import type { MapView } from './map-view';
 import type { ReminderScheduler } from './reminder-scheduler';
 import type { ScheduleSource } from './schedule-source';
+import type { PhotoSource } from './photo-source';
+import type { SortClassifier } from './sort-classifier';
 import type { SystemLinks } from './system-links';
 
 /** Everything outside the app, handed in by the entry point. */
@@ -16,6 +18,9 @@ export interface Services {
   reminderScheduler: ReminderScheduler;
   backgroundRefresh: BackgroundRefresh;
   fileSharing: FileSharing;
+  photoSource: PhotoSource;
+  /** Null in a build without a photo endpoint. */
+  sortClassifier: SortClassifier | null;
   connectivity: Connectivity;
   dropPointSource: DropPointSource;
   locator: Locator;

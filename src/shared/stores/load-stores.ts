@@ -4,6 +4,7 @@ import { useOwnDaysStore } from './own-days';
 import { useProfileStore } from './profile';
 import { useReminderSettingsStore } from './reminders';
 import { loadRewards } from './rewards';
+import { useScanStore } from './scan';
 
 /** Reads what the first screen needs. */
 export async function loadStores(): Promise<void> {
@@ -12,6 +13,7 @@ export async function loadStores(): Promise<void> {
     loadRewards(),
     loadCalendarCache(),
     useOwnDaysStore.load(),
+    useScanStore.load(),
     useReminderSettingsStore.load(),
   ]);
   useProfileStore.subscribe(forgetPointsAfterMove);

@@ -43,3 +43,13 @@ export const textScaleLimits: Partial<Record<keyof typeof typeScale, number>> = 
   title: 1.4,
   display: 1.2,
 };
+
+/** Product marks are drawn as they are printed. */
+export const printColours = {
+  paper: '#F4F4EF',
+  ink: '#141414',
+  red: '#D9261C',
+  orange: '#F28C1E',
+  green: '#17632F',
+  lightGreen: '#9BCB5A',
+} as const;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import typeNames from '@/shared/data/drop-point-types.json';
 
-import { SORT_STREAM_IDS, type SortStreamId } from '../streams';
+import { SORT_STREAM_IDS, type StreamId } from '../streams';
 import { LANGUAGES, type Localized } from '../text';
 import { timetableSchema } from './timetable';
 
@@ -39,7 +39,7 @@ export type DropPoint = z.infer<typeof dropPointSchema>;
 
 export type NearbyPoint = DropPoint & { km: number };
 
-const TYPE_BY_STREAM: Partial<Record<SortStreamId, DropPointType>> = {
+const TYPE_BY_STREAM: Partial<Record<StreamId, DropPointType>> = {
   glass: 'glass',
   textile: 'textile',
   batteries: 'collection',
@@ -53,6 +53,6 @@ const TYPE_BY_STREAM: Partial<Record<SortStreamId, DropPointType>> = {
 };
 
 /** The kind of point that takes a stream, if the map has one. */
-export function dropPointTypeFor(streamId: SortStreamId): DropPointType | undefined {
+export function dropPointTypeFor(streamId: StreamId): DropPointType | undefined {
   return TYPE_BY_STREAM[streamId];
 }

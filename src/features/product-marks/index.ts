@@ -1,0 +1,2 @@
+export * from './mark-card';
+export * from './mark-symbol';
