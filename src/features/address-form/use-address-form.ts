@@ -41,10 +41,11 @@ export function useAddressForm(current?: Home): AddressForm {
 
   function placeFor(municipalityId: string): Place {
     const postcode = postcodeSchema.parse(form.getValues('postcode'));
+    const place = placeIn(getMunicipality(municipalityId), postcode);
     // A household that corrected its association keeps that for as long as it stays.
-    return current?.postcode === postcode && current.municipalityId === municipalityId
-      ? { postcode, municipalityId, associationId: current.associationId }
-      : placeIn(getMunicipality(municipalityId), postcode);
+    return current && isSamePlace(current, place)
+      ? { ...place, associationId: current.associationId }
+      : place;
   }
 
   return { ...form, placeFor };

@@ -1,1 +1,4 @@
+export * from './about-screen';
+export * from './address-screen';
+export * from './association-screen';
 export * from './settings-screen';

@@ -27,3 +27,7 @@ export type Home = Place | Address;
 export function hasStreet<Given extends Home>(home: Given): home is Given & Address {
   return 'streetId' in home;
 }
+
+export function isSamePlace(first: Place, second: Place): boolean {
+  return first.postcode === second.postcode && first.municipalityId === second.municipalityId;
+}

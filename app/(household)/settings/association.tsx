@@ -1,0 +1,1 @@
+export { AssociationScreen as default } from '@/screens/settings';
