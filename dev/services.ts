@@ -18,9 +18,7 @@ export const devServices: Services = {
   backgroundRefresh: idleBackgroundRefresh,
   fileSharing: devFileSharing,
   photoSource: browserPhotoSource,
-  get sortClassifier() {
-    return inScenario('no-keys') ? null : fixedClassifier;
-  },
+  sortClassifier: fixedClassifier,
   connectivity: scenarioConnectivity,
   dropPointSource: sampleDropPointSource,
   locator: sampleLocator,
@@ -28,4 +26,8 @@ export const devServices: Services = {
   systemLinks: browserSystemLinks,
 };
 
-export const devServicesWithoutKeys: Services = { ...devServices, MapView: null };
+export const devServicesWithoutKeys: Services = {
+  ...devServices,
+  sortClassifier: null,
+  MapView: null,
+};

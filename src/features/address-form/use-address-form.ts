@@ -5,6 +5,7 @@ import {
   getMunicipality,
   hasStreet,
   type Home,
+  isSamePlace,
   type Place,
   placeIn,
   postcodeSchema,
