@@ -24,7 +24,7 @@ export function LevelCard({ points }: { points: number }): ReactElement {
   return (
     <HeroCard>
       <View className="flex-row flex-wrap-reverse items-center gap-3">
-        <View className="min-w-[9rem] flex-1">
+        <View className="min-w-[7rem] flex-1">
           <Text variant="eyebrow" tone="accent">
             {t('level', { level })}
           </Text>
