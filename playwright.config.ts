@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/browser/find-chromium';
+import { PHONE } from './scripts/browser/phone';
 
 const port = Number(process.env.E2E_PORT ?? 8090);
 
@@ -13,10 +14,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
+    ...PHONE,
     baseURL: `http://127.0.0.1:${port}`,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
-    timezoneId: 'Europe/Brussels',
     launchOptions: { executablePath: findChromium() },
   },
   webServer: { command: `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`, port },
