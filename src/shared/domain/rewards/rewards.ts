@@ -1,7 +1,7 @@
 import type { CategoryId } from '../categories';
 import type { Sort } from './scan-record';
 
-export interface BadgeUnlock {
+interface BadgeUnlock {
   badgeId: string;
   unlockedAt: string;
 }
