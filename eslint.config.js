@@ -26,7 +26,11 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/', '**/expo-env.d.ts'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/internal-regex': '^@/',
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       'import/order': [
         'error',

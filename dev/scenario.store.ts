@@ -12,7 +12,8 @@ export const SCENARIOS = [
   { id: 'no-keys', label: 'Built without photo endpoint and Maps key' },
 ] as const;
 
-export type Scenario = (typeof SCENARIOS)[number]['id'];
+// Large text has no switch: like a phone, the app takes it up at its start.
+type Scenario = (typeof SCENARIOS)[number]['id'] | 'large-text';
 
 // In a browser, `?scenario=offline,timeout` starts with those switched on.
 const requested =

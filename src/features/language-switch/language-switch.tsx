@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Language } from '@/shared/domain/text';
+import { type Language, LANGUAGES } from '@/shared/domain/text';
 import { useLanguage } from '@/shared/i18n';
 import { updateProfile } from '@/shared/stores/profile';
 import { SegmentedControl } from '@/shared/ui';
-
-const OPTIONS = [
-  { value: 'nl', label: 'Nederlands' },
-  { value: 'fr', label: 'Français' },
-  { value: 'en', label: 'English' },
-] as const;
 
 export function LanguageSwitch(): ReactElement {
   const { t, i18n } = useTranslation();
@@ -22,6 +16,11 @@ export function LanguageSwitch(): ReactElement {
   }
 
   return (
-    <SegmentedControl label={t('language')} options={OPTIONS} value={current} onChange={choose} />
+    <SegmentedControl
+      label={t('language')}
+      options={LANGUAGES.map((value) => ({ value, label: t('languageName', { lng: value }) }))}
+      value={current}
+      onChange={choose}
+    />
   );
 }

@@ -60,10 +60,10 @@ export function MarkSymbol({ mark }: { mark: Mark }): ReactElement {
         {letters && (
           <Text
             x={50}
-            y={63}
+            y={mark.group === 'material' ? 64 : 60}
             textAnchor="middle"
             fontFamily={fonts.heavy}
-            fontSize={drawing ? 28 : 38}
+            fontSize={drawing ? 24 : 38}
             fill={printColours.ink}
           >
             {letters}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,9 +6,7 @@ import { getStream } from '@/shared/domain/streams';
 import { useLanguage } from '@/shared/i18n';
 import { Row, RowGroup, Section, streamIcon } from '@/shared/ui';
 
-export function openRule({ id, state }: SortRule): void {
-  router.push({ pathname: '/item/[id]', params: { id, state } });
-}
+import { openRule } from './open-rule';
 
 export function RuleRow({ rule }: { rule: SortRule }): ReactElement {
   const { t } = useTranslation('guide');

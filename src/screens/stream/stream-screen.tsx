@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RuleList, StreamHeading, WhereToBring } from '@/features/sort-result';
+import { RuleChips, RuleList, StreamHeading, WhereToBring } from '@/features/sort-result';
 import { streamContents } from '@/shared/domain/sorting';
 import { getStream, STREAM_IDS } from '@/shared/domain/streams';
 import { useAssociation } from '@/shared/hooks/use-association';
@@ -25,7 +25,7 @@ export function StreamScreen(): ReactElement {
         <StreamHeading streamId={streamId} />
         <WhereToBring streamId={streamId} />
       </HeroCard>
-      <RuleList title={t('goesIn')} rules={goesIn} />
+      <RuleChips ticked title={t('goesIn')} rules={goesIn} />
       <RuleList title={t('staysOut')} rules={staysOut} />
       <Banner icon="information-outline" message={t('fullRules', { name })} action={website} />
     </Screen>

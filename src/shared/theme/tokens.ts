@@ -38,7 +38,7 @@ export const SCREEN_PADDING = 20;
 export const MAX_TEXT_SCALE = 2;
 
 /** Titles start large, so they grow less: a long Dutch word must still fit on one line. */
-export const textScaleLimits: Partial<Record<keyof typeof typeScale, number>> = {
+export const textScaleLimits: Partial<Record<string, number>> = {
   tiny: 1.1,
   title: 1.4,
   display: 1.2,

@@ -7,6 +7,7 @@ import { type Action, TextButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
+import { useLargeText } from './use-large-text';
 
 const SURFACES = { muted: 'bg-raised', warning: 'bg-warning-wash', danger: 'bg-danger-wash' };
 
@@ -25,6 +26,7 @@ export function Banner({
   tone = 'muted',
   action,
 }: BannerProps): ReactElement {
+  const largeText = useLargeText();
   const urgent = tone !== 'muted';
   useAnnouncement(urgent ? (title ?? message) : undefined);
   return (
@@ -32,7 +34,7 @@ export function Banner({
       role={urgent ? 'alert' : undefined}
       className={`flex-row gap-3 rounded-control px-4 pt-3 ${action ? 'pb-0.5' : 'pb-3'} ${SURFACES[tone]}`}
     >
-      <Icon name={icon} colour={colours[tone]} />
+      {!largeText && <Icon name={icon} colour={colours[tone]} />}
       <View className="flex-1 justify-center">
         {title ? <Text variant="label">{title}</Text> : null}
         {message ? (

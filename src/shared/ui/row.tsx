@@ -5,6 +5,7 @@ import { colours } from '@/shared/theme';
 
 import { Icon, type IconName, IconTile } from './icon';
 import { Text, type Tone } from './text';
+import { useLargeText } from './use-large-text';
 
 interface RowContent {
   title: string;
@@ -32,9 +33,10 @@ export function Row({
   trailing,
   ...semantics
 }: RowProps): ReactElement {
+  const largeText = useLargeText();
   const content = (
     <>
-      {icon && <IconTile name={icon} colour={iconColour} />}
+      {icon && !largeText && <IconTile name={icon} colour={iconColour} />}
       <View className="flex-1">
         <Text variant="label" tone={tone}>
           {title}

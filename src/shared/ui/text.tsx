@@ -26,8 +26,6 @@ const TONES = {
 type Variant = keyof typeof VARIANTS;
 export type Tone = keyof typeof TONES;
 
-const SCALE_LIMITS: Partial<Record<Variant, number>> = textScaleLimits;
-
 interface TextProps extends NativeTextProps {
   variant?: Variant;
   tone?: Tone;
@@ -42,7 +40,7 @@ export function Text({
   return (
     <NativeText
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
-      maxFontSizeMultiplier={SCALE_LIMITS[variant] ?? MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={textScaleLimits[variant] ?? MAX_TEXT_SCALE}
       {...props}
     />
   );

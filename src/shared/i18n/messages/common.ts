@@ -13,6 +13,7 @@ export const common = defineMessages({
     cannotOpen: 'Your phone could not open this.',
     step: 'Step {{position}} of {{total}}',
     language: 'Language',
+    languageName: 'English',
     disclaimer:
       'Sortenda is an independent app. It is not affiliated with or authorised by any government body.',
     website: 'Website of {{name}}',
@@ -37,6 +38,7 @@ export const common = defineMessages({
     cannotOpen: 'Je telefoon kon dit niet openen.',
     step: 'Stap {{position}} van {{total}}',
     language: 'Taal',
+    languageName: 'Nederlands',
     disclaimer:
       'Sortenda is een onafhankelijke app. Ze is niet verbonden met of gemachtigd door een overheid.',
     website: 'Website van {{name}}',
@@ -64,6 +66,7 @@ export const common = defineMessages({
     cannotOpen: 'Votre téléphone n’a pas pu ouvrir ce lien.',
     step: 'Étape {{position}} sur {{total}}',
     language: 'Langue',
+    languageName: 'Français',
     disclaimer:
       'Sortenda est une application indépendante. Elle n’est ni affiliée à une autorité publique, ni agréée par l’une d’elles.',
     website: 'Site web : {{name}}',

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import type { SortRule } from '@/shared/domain/sorting';
+
+export function openRule({ id, state }: SortRule): void {
+  router.push({ pathname: '/item/[id]', params: { id, state } });
+}
