@@ -5,6 +5,12 @@ import { press } from '../../scripts/browser/phone';
 
 export * from '../../scripts/browser/phone';
 
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+export const choose = (page, name) => page.getByRole('radio', { name }).click();
+
 export async function toggleScenario(page, label) {
   await press(page, 'Sample data');
   await page.getByRole('switch', { name: label }).click();
