@@ -25,7 +25,9 @@ export function formatDate(date: IsoDate, style: DateStyle, language: Language):
     LOCALES[language],
     { ...DATE_STYLES[style], timeZone: 'UTC' },
   ));
-  return format.format(new Date(date));
+  const text = format.format(new Date(date));
+  // French writes the first of the month as an ordinal, which Intl does not.
+  return language === 'fr' ? text.replace(/\b1\b/, '1er') : text;
 }
 
 export function capitalise(text: string): string {
