@@ -31,7 +31,10 @@ export function PhotoResult({ classification, onSearch, onDone }: PhotoResultPro
             tone="warning"
             icon="help-circle-outline"
             title={t('unsure.title')}
-            message={t('unsure.message')}
+            message={t(classification.searchTerm ? 'unsure.withGuess' : 'unsure.message', {
+              item: answer.itemName,
+              percent: Math.round(answer.confidence * 100),
+            })}
           />
           <RowGroup>
             {options.map((option) => (

@@ -10,6 +10,8 @@ import { useLanguage } from '@/shared/i18n';
 import { colours } from '@/shared/theme';
 import { Icon, iconNamed, IconTile, Text } from '@/shared/ui';
 
+import { useRecordName } from './use-record-name';
+
 const SWIPE_TO_DELETE = 96;
 
 function renderDeleteBackdrop(): ReactElement {
@@ -28,7 +30,8 @@ interface RecordRowProps {
 export function RecordRow({ record, onDelete }: RecordRowProps): ReactElement {
   const { t } = useTranslation('rewards');
   const language = useLanguage();
-  const { id, itemName, streamId, source, createdAt, pointsAwarded: points } = record;
+  const { id, streamId, source, createdAt, pointsAwarded: points } = record;
+  const itemName = useRecordName()(record);
   const stream = getStream(streamId);
   const details = [
     stream.label[language],

@@ -7,7 +7,7 @@ import { getStream, STREAM_IDS, type StreamId } from '@/shared/domain/streams';
 import { useCalendar } from '@/shared/hooks/use-calendar';
 import { useReminders } from '@/shared/hooks/use-reminders';
 import { useToday } from '@/shared/hooks/use-today';
-import { formatDay, useLanguage } from '@/shared/i18n';
+import { formatDayInSentence, useLanguage } from '@/shared/i18n';
 import { changeReminderSetting, useReminderSettingsStore } from '@/shared/stores/reminders';
 import { RowGroup, Section, streamIcon, SwitchRow } from '@/shared/ui';
 
@@ -28,7 +28,10 @@ export function StreamSwitches(): ReactElement | null {
     const at = plan.reminders.find(({ collection }) => collection.streamId === streamId)?.at;
     return (
       at &&
-      t('next', { day: formatDay(belgianDate(at), today, language), time: belgianClockTime(at) })
+      t('next', {
+        day: formatDayInSentence(belgianDate(at), today, language),
+        time: belgianClockTime(at),
+      })
     );
   }
 

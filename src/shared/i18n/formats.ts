@@ -7,7 +7,6 @@ export const LOCALES: Localized = { nl: 'nl-BE', fr: 'fr-BE', en: 'en-GB' };
 
 const DATE_STYLES = {
   weekday: { weekday: 'long' },
-  weekdayShort: { weekday: 'short' },
   dayMonth: { day: 'numeric', month: 'long' },
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },

@@ -1,40 +1,33 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { colours } from '@/shared/theme';
 
 import { type Action, Button } from './button';
 import { type IconName, IconTile } from './icon';
+import { Overlay, type OverlayProps } from './overlay';
 import { Text } from './text';
 
-interface DialogProps {
-  title: string;
-  onClose: () => void;
-}
-
-/** Open for as long as it is mounted. The title only names it for screen readers. */
-export function Dialog({ title, onClose, children }: PropsWithChildren<DialogProps>): ReactElement {
+/** The title only names it for screen readers. */
+export function Dialog({
+  title,
+  onClose,
+  children,
+}: PropsWithChildren<OverlayProps>): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <ScrollView
         className="flex-1 bg-scrim"
         contentContainerClassName="grow justify-center px-5 py-16"
       >
         <View className="gap-4 rounded-card border border-line bg-card p-5">{children}</View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 
-interface ConfirmDialogProps extends DialogProps {
+interface ConfirmDialogProps extends OverlayProps {
   icon: IconName;
   message: string;
   confirm: Action;

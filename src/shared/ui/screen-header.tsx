@@ -35,7 +35,7 @@ export function ScreenHeader({
       {withBack && <BackButton />}
       <View className="flex-row items-start gap-3">
         <View className="flex-1 gap-1">
-          <Text variant="display" role="heading">
+          <Text variant="display" role="heading" aria-level={1}>
             {title}
           </Text>
           {subtitle ? <Text tone="muted">{subtitle}</Text> : null}

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { SCREEN_PADDING } from '@/shared/theme';
 
 import { IconButton } from './button';
 import { Glass } from './glass';
+import { Overlay, type OverlayProps } from './overlay';
 import { Text } from './text';
 
 const GAP_ABOVE = 48;
@@ -17,23 +18,11 @@ function Handle(): ReactElement {
   return <View className="my-3 h-1 w-10 self-center rounded-full bg-outline" />;
 }
 
-/** Open for as long as it is mounted. The modal gives it the focus and Android's back button. */
-export function Sheet({
-  title,
-  onClose,
-  children,
-}: PropsWithChildren<{ title: string; onClose: () => void }>): ReactElement {
+export function Sheet({ title, onClose, children }: PropsWithChildren<OverlayProps>): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <GestureHandlerRootView>
         <Pressable
           aria-hidden
@@ -64,6 +53,6 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }

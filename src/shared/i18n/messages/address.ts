@@ -113,7 +113,7 @@ export const address = defineMessages({
       'not-found':
         'Cette rue est introuvable à {{postcode}}. Essayez une partie du nom, ou passez cette étape.',
       'no-calendar':
-        'Aucun calendrier n’est publié pour {{postcode}}. Passez cette étape : vous pourrez ajouter vos propres jours de collecte.',
+        'Aucun calendrier n’est publié pour {{postcode}}. Passez cette étape : vous pourrez ajouter vos propres jours de collecte.',
       failed: 'Le service du calendrier est injoignable.',
     },
     houseNumber: {

@@ -139,7 +139,7 @@ export const calendar = defineMessages({
       'no-calendar': {
         title: 'Aucun calendrier disponible pour cette rue',
         message:
-          'Il n’est peut-être pas encore publié. Ajoutez vos propres jours ; le tri et la carte fonctionnent normalement.',
+          'Il n’est peut-être pas encore publié. Ajoutez vos propres jours ; le tri et la carte fonctionnent normalement.',
       },
       'street-not-found': {
         title: 'Rue introuvable',

@@ -69,7 +69,7 @@ export const common = defineMessages({
     languageName: 'Français',
     disclaimer:
       'Sortenda est une application indépendante. Elle n’est ni affiliée à une autorité publique, ni agréée par l’une d’elles.',
-    website: 'Site web : {{name}}',
+    website: 'Site web : {{name}}',
     today: 'Aujourd’hui',
     tomorrow: 'Demain',
     yesterday: 'Hier',

@@ -108,10 +108,10 @@ export const guide = defineMessages({
     },
   },
   fr: {
-    nextCollection: 'Prochaine collecte : {{day}}',
-    nextOnRequest: 'Prochaine collecte : {{day}}. Sur réservation.',
+    nextCollection: 'Prochaine collecte : {{day}}',
+    nextOnRequest: 'Prochaine collecte : {{day}}. Sur réservation.',
     findDropPoint: 'Trouver un point de dépôt',
-    confidence: 'Sûr à {{percent}} %',
+    confidence: 'Sûr à {{percent}} %',
     suggestionOnly: 'Il s’agit d’une suggestion d’après la photo, pas d’une règle du guide.',
     checkLocally: 'Les règles peuvent varier sur ce point. Vérifiez localement.',
     origin: {
@@ -119,7 +119,7 @@ export const guide = defineMessages({
       flanders: 'Règle en Flandre',
       wallonia: 'Règle en Wallonie',
       brussels: 'Règle à Bruxelles',
-      local: 'Règle locale : {{name}}',
+      local: 'Règle locale : {{name}}',
     },
     goesIn: 'Accepté',
     staysOut: 'Refusé',

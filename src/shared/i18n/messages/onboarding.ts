@@ -16,7 +16,7 @@ export const onboarding = defineMessages({
     permission: {
       title: 'Allow reminders',
       subtitle: 'We only notify you about your collections. You choose which in Settings.',
-      exampleTitle: 'PMD tomorrow',
+      exampleTitle: 'Tomorrow: PMD',
       exampleText: 'This is how a reminder looks.',
       allow: 'Turn on reminders',
       decline: 'Not now',
@@ -41,7 +41,7 @@ export const onboarding = defineMessages({
       title: 'Sta meldingen toe',
       subtitle:
         'Je krijgt alleen meldingen over je ophalingen. Welke, dat kies je in Instellingen.',
-      exampleTitle: 'Morgen PMD',
+      exampleTitle: 'Morgen: PMD',
       exampleText: 'Zo ziet een herinnering eruit.',
       allow: 'Zet herinneringen aan',
       decline: 'Niet nu',
@@ -59,14 +59,14 @@ export const onboarding = defineMessages({
       start: 'Commencer',
     },
     reminderTime: {
-      title: 'Quand vous prévenir ?',
+      title: 'Quand vous prévenir ?',
       subtitle: 'Le rappel arrive la veille de chaque collecte.',
     },
     permission: {
       title: 'Autorisez les rappels',
       subtitle:
         'Nous ne vous prévenons que pour vos collectes. Vous choisissez lesquelles dans les Réglages.',
-      exampleTitle: 'PMC demain',
+      exampleTitle: 'Demain : PMC',
       exampleText: 'Voici à quoi ressemble un rappel.',
       allow: 'Activer les rappels',
       decline: 'Pas maintenant',

@@ -38,6 +38,8 @@ export const scan = defineMessages({
     unsure: {
       title: 'Not sure',
       message: 'It could be one of these. Search by name to be certain.',
+      withGuess:
+        'Our best guess is “{{item}}” ({{percent}}% sure). Choose a bin, or search by name.',
       unnamed: 'Unknown item',
     },
     problem: {
@@ -93,6 +95,7 @@ export const scan = defineMessages({
     unsure: {
       title: 'Niet zeker',
       message: 'Het kan een van deze zijn. Zoek op naam om zeker te zijn.',
+      withGuess: 'Onze beste gok is ‘{{item}}’ ({{percent}}% zeker). Kies zelf, of zoek op naam.',
       unnamed: 'Onbekend voorwerp',
     },
     problem: {
@@ -115,9 +118,9 @@ export const scan = defineMessages({
     },
   },
   fr: {
-    title: 'Où le jeter ?',
+    title: 'Où le jeter ?',
     subtitle: 'La réponse suit les règles de chez vous.',
-    offline: 'Vous êtes hors ligne. Les photos demandent une connexion ; la recherche fonctionne.',
+    offline: 'Vous êtes hors ligne. Les photos demandent une connexion ; la recherche fonctionne.',
     recent: 'Récents',
     common: 'Souvent cherchés',
     search: {
@@ -145,12 +148,13 @@ export const scan = defineMessages({
       accept: 'Accepter et continuer',
     },
     classifying: 'Analyse de votre photo…',
-    wrong: 'Erreur ? Chercher par nom',
+    wrong: 'Erreur ? Chercher par nom',
     searchInstead: 'Chercher par nom',
     another: 'Scanner un autre objet',
     unsure: {
       title: 'Pas sûr',
       message: 'Voici trois possibilités. Cherchez par nom pour en avoir le cœur net.',
+      withGuess: 'Peut-être « {{item}} » (sûr à {{percent}} %). Choisissez, ou cherchez par nom.',
       unnamed: 'Objet inconnu',
     },
     problem: {
@@ -164,7 +168,7 @@ export const scan = defineMessages({
       },
       misconfigured: {
         title: 'Le tri par photo est indisponible',
-        message: 'Cherchez par nom : tout le guide est sur votre téléphone.',
+        message: 'Cherchez par nom : tout le guide est sur votre téléphone.',
       },
       'no-answer': {
         title: 'Réessayez ou cherchez',

@@ -141,19 +141,19 @@ export const settings = defineMessages({
     },
     sources: {
       calendars: {
-        title: 'Sources : calendriers',
+        title: 'Sources : calendriers',
         text: 'Les dates viennent du service qui couvre votre adresse.',
       },
       sorting: {
-        title: 'Sources : guide de tri',
+        title: 'Sources : guide de tri',
         text: 'Rédigé par IA d’après les règles publiques de ces organismes et des intercommunales, qui ne l’ont pas relu.',
       },
       dropPoints: {
-        title: 'Sources : points de dépôt',
+        title: 'Sources : points de dépôt',
         text: 'Nous combinons ces listes et regroupons les points d’un même endroit.',
       },
       municipalities: {
-        title: 'Sources : communes',
+        title: 'Sources : communes',
         text: 'Nous avons combiné et corrigé ces données.',
       },
       noLicence: 'Aucune licence connue',
@@ -161,7 +161,7 @@ export const settings = defineMessages({
     },
     delete: {
       row: 'Supprimer toutes mes données',
-      title: 'Tout supprimer ?',
+      title: 'Tout supprimer ?',
       message:
         'Votre adresse, vos rappels, votre historique, vos points et vos badges seront effacés de ce téléphone. C’est irréversible.',
       confirm: 'Tout supprimer',

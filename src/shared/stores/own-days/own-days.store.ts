@@ -4,16 +4,12 @@ import { z } from 'zod';
 import { hasStreet, type Home } from '@/shared/domain/address';
 import { type OwnDay, ownDaySchema, type Rhythm } from '@/shared/domain/schedule';
 
-import { createStoredStore } from '../storage';
-
-const readableOwnDays = z
-  .array(ownDaySchema.nullable().catch(null))
-  .transform((ownDays) => ownDays.filter((ownDay) => ownDay !== null));
+import { createStoredStore, readableItems } from '../storage';
 
 export const useOwnDaysStore = createStoredStore({
   name: 'own-days',
   schema: z.object({ ownDays: z.array(ownDaySchema) }),
-  salvage: z.object({ ownDays: readableOwnDays }),
+  salvage: z.object({ ownDays: readableItems(ownDaySchema) }),
   initial: { ownDays: [] },
 });
 
