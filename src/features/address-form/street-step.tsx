@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type Place, splitStreetLine, type Street } from '@/shared/domain/address';
+import {
+  houseNumberOnLine,
+  type Place,
+  splitStreetLine,
+  type Street,
+} from '@/shared/domain/address';
 import { MAX_STREET_QUERY_LENGTH } from '@/shared/services/schedule-source';
 import { Button, type StepProgress, StepScreen, TextField } from '@/shared/ui';
 
@@ -20,14 +25,12 @@ export function StreetStep({ form, progress, onDone, onSkip }: StreetStepProps):
   const { t } = useTranslation('address');
   const { field } = useController({ control: form.control, name: 'streetQuery' });
   const place = form.placeFor(form.getValues('municipalityId'));
-  const typed = splitStreetLine(field.value);
 
   function pick(street: Street): void {
+    const houseNumber = houseNumberOnLine(field.value, street.name);
     form.setValue('street', street);
     form.setValue('streetQuery', street.name);
-    if (typed.houseNumber && !street.name.includes(typed.houseNumber)) {
-      form.setValue('houseNumber', typed.houseNumber, { shouldValidate: true });
-    }
+    if (houseNumber) form.setValue('houseNumber', houseNumber, { shouldValidate: true });
     onDone();
   }
 
@@ -47,7 +50,7 @@ export function StreetStep({ form, progress, onDone, onSkip }: StreetStepProps):
         value={field.value}
         onChangeText={field.onChange}
       />
-      <StreetSuggestions place={place} typed={typed.street} onPick={pick} />
+      <StreetSuggestions place={place} typed={splitStreetLine(field.value).street} onPick={pick} />
     </StepScreen>
   );
 }

@@ -36,12 +36,28 @@ export const houseNumberSchema = z
   .overwrite((typed) => HOUSE_NUMBER.exec(foldText(typed))?.slice(1).join('').toUpperCase() ?? '')
   .min(1, stopWith('houseNumberMalformed'));
 
+const POSTCODE_AND_TOWN =
+  /(?:,\s*|\s+)(?:be?-)?[1-9]\d{3}\s+(?!(?:bus|bte|bo[iî]te|box)\b)[^\d\s/]\D+$/i;
 const STREET_THEN_NUMBER =
-  /^(.*?\D)[\s,]+(\d{1,4} ?[a-z]?(?:[\s,/-]*(?:bus|bte|bo[iî]te|box|b|\/)\.? ?\w*)?)$/i;
+  /^(.{2,}?[^\d\s,])[\s,]*(?:\bn[ro°]\.? ?)?(\d{1,4} ?[a-z]?(?:[\s,-]*(?:\/|-\d|(?:bus|bis|bte|bo[iî]te|box|ap[pt]|b)(?![a-zà-ÿ])).*)?)[\s,.]*$/i;
+// French names have two words or more, unlike "11 Novemberlaan".
+const NUMBER_THEN_STREET = /^(\d{1,4}[a-z]?)[\s,]+([^\d\s,]+\s.+)$/i;
 
-/** People often type the house number after the street, as on an envelope. */
+/** People often type the house number with the street, as on an envelope. */
 export function splitStreetLine(typed: string): { street: string; houseNumber?: string } {
-  const line = typed.trim();
-  const [, street = line, houseNumber] = STREET_THEN_NUMBER.exec(line) ?? [];
+  const line = typed.trim().replace(POSTCODE_AND_TOWN, '');
+  const [, streetBefore, numberAfter] = STREET_THEN_NUMBER.exec(line) ?? [];
+  if (streetBefore) return { street: streetBefore, houseNumber: numberAfter };
+  const [, houseNumber, street = line] = NUMBER_THEN_STREET.exec(line) ?? [];
   return { street, houseNumber };
+}
+
+const numbersIn = (text = ''): string[] => text.match(/\d+/g) ?? [];
+
+/** The house number on a typed line, unless it was the 11 of "Rue du 11 Novembre". */
+export function houseNumberOnLine(typed: string, streetName: string): string | undefined {
+  const { street, houseNumber } = splitStreetLine(typed);
+  const [digits = ''] = numbersIn(houseNumber);
+  const partOfName = numbersIn(streetName).includes(digits) && !numbersIn(street).includes(digits);
+  return partOfName ? undefined : houseNumber;
 }
