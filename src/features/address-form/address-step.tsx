@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type Home, municipalitiesWithPostcode, postcodeSchema } from '@/shared/domain/address';
+import type { Home } from '@/shared/domain/address';
 import type { StepProgress } from '@/shared/ui';
 
 import { MunicipalityStep } from './municipality-step';
@@ -31,9 +31,7 @@ export function AddressStep({
   onDone,
 }: AddressStepProps): ReactElement {
   function proposeMunicipality(): void {
-    const { postcode, municipalityId } = form.getValues();
-    const ids = municipalitiesWithPostcode(postcodeSchema.parse(postcode)).map(({ id }) => id);
-    if (ids[0] && !ids.includes(municipalityId)) form.setValue('municipalityId', ids[0]);
+    form.confirmPostcode();
     goTo('municipality');
   }
 

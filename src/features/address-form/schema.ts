@@ -4,6 +4,8 @@ import { houseNumberSchema, postcodeSchema, type Street } from '@/shared/domain/
 
 export const addressFormSchema = z.object({
   postcode: postcodeSchema,
+  /** The postcode that the answers below were given for. */
+  confirmedPostcode: z.string(),
   municipalityId: z.string(),
   streetQuery: z.string(),
   street: z.custom<Street>().nullable(),

@@ -6,6 +6,7 @@ import {
   hasStreet,
   type Home,
   isSamePlace,
+  municipalitiesWithPostcode,
   type Place,
   placeIn,
   postcodeSchema,
@@ -14,12 +15,15 @@ import {
 import { addressFormSchema, type AddressFormValues } from './schema';
 
 export interface AddressForm extends UseFormReturn<AddressFormValues> {
-  /** The place for the entered postcode, which must be valid by then. */
+  /** Another postcode proposes its own municipality, and drops a street picked for the former. */
+  confirmPostcode: () => void;
+  /** The place for the confirmed postcode. */
   placeFor: (municipalityId: string) => Place;
 }
 
 const BLANK: AddressFormValues = {
   postcode: '',
+  confirmedPostcode: '',
   municipalityId: '',
   streetQuery: '',
   street: null,
@@ -28,9 +32,10 @@ const BLANK: AddressFormValues = {
 
 function valuesOf(home: Home): AddressFormValues {
   const { postcode, municipalityId } = home;
-  if (!hasStreet(home)) return { ...BLANK, postcode, municipalityId };
+  const town = { postcode, confirmedPostcode: postcode, municipalityId };
+  if (!hasStreet(home)) return { ...BLANK, ...town };
   const { streetId: id, streetName: name, areaId, houseNumber } = home;
-  return { postcode, municipalityId, streetQuery: name, street: { id, name, areaId }, houseNumber };
+  return { ...town, streetQuery: name, street: { id, name, areaId }, houseNumber };
 }
 
 export function useAddressForm(current?: Home): AddressForm {
@@ -40,14 +45,26 @@ export function useAddressForm(current?: Home): AddressForm {
     defaultValues: current ? valuesOf(current) : BLANK,
   });
 
+  function confirmPostcode(): void {
+    const { postcode, ...answers } = form.getValues();
+    const confirmedPostcode = postcodeSchema.parse(postcode);
+    if (confirmedPostcode === answers.confirmedPostcode) return;
+    const municipalityId = municipalitiesWithPostcode(confirmedPostcode)[0]?.id;
+    form.reset({
+      ...(answers.street ? BLANK : answers),
+      postcode,
+      confirmedPostcode,
+      municipalityId,
+    });
+  }
+
   function placeFor(municipalityId: string): Place {
-    const postcode = postcodeSchema.parse(form.getValues('postcode'));
-    const place = placeIn(getMunicipality(municipalityId), postcode);
+    const place = placeIn(getMunicipality(municipalityId), form.getValues('confirmedPostcode'));
     // A household that corrected its association keeps that for as long as it stays.
     return current && isSamePlace(current, place)
       ? { ...place, associationId: current.associationId }
       : place;
   }
 
-  return { ...form, placeFor };
+  return { ...form, confirmPostcode, placeFor };
 }
