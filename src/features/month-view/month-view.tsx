@@ -18,18 +18,20 @@ const NoHeader = (): null => null;
 
 export function MonthView({ days }: { days: CollectionDay[] }): ReactElement {
   const today = useToday();
-  const [monthsAhead, setMonthsAhead] = useState(0);
+  const [turnedTo, setTurnedTo] = useState<IsoDate>();
   const [picked, setPicked] = useState<IsoDate>();
-  const month = firstOfMonth(today, monthsAhead);
+  const thisMonth = firstOfMonth(today);
+  // A blank month beyond the last known date would read as "no collections".
+  const isKnown = (first: IsoDate): boolean =>
+    first >= thisMonth && first <= (days.at(-1)?.date ?? today);
+  const month = turnedTo && isKnown(turnedTo) ? turnedTo : thisMonth;
   const daysOfMonth = days.filter(({ date }) => firstOfMonth(date) === month);
   const selected = daysOfMonth.find(({ date }) => date === picked) ?? daysOfMonth[0];
 
-  // A blank month beyond the last known date would read as "no collections".
-  const canTurn = (months: number): boolean =>
-    months < 0 ? monthsAhead > 0 : firstOfMonth(month, months) <= (days.at(-1)?.date ?? today);
+  const canTurn = (months: number): boolean => isKnown(firstOfMonth(month, months));
 
   function turn(months: number): void {
-    if (canTurn(months)) setMonthsAhead(monthsAhead + months);
+    if (canTurn(months)) setTurnedTo(firstOfMonth(month, months));
   }
 
   const swipe = Gesture.Pan()
