@@ -13,6 +13,7 @@ export function RootStack(): ReactElement {
     <Stack screenOptions={screenOptions}>
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="(household)" />
+        <Stack.Screen name="+not-found" />
       </Stack.Protected>
       <Stack.Protected guard={!onboarded}>
         <Stack.Screen name="(onboarding)/welcome" />
