@@ -1,14 +1,18 @@
-import { belgianClockTime, belgianDate } from '@/shared/domain/dates';
-import { Row, RowGroup, Section } from '@/shared/ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { belgianClockTime, belgianDate } from '@/shared/domain/dates';
+import { useClock } from '@/shared/hooks/use-clock';
+import { Row, RowGroup, Section } from '@/shared/ui';
 
 import { scenarioReminderScheduler } from '../stand-ins/reminder-scheduler';
 
 /** Pressing a row is tapping that notification. */
 export function ScheduledReminders({ onTap }: { onTap: () => void }): ReactElement {
-  const scheduled = useStore(scenarioReminderScheduler.scheduled);
+  const queue = useStore(scenarioReminderScheduler.scheduled);
+  const shownCount = useClock((now) => queue.filter(({ at }) => at <= now).length);
+  const scheduled = queue.slice(shownCount);
 
   function tap(): void {
     onTap();
