@@ -1,3 +1,4 @@
 export * from './guide-browser';
 export * from './item-shortcuts';
 export * from './search-results';
+export * from './use-prepared-search';

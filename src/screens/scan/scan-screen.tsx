@@ -1,10 +1,14 @@
-import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { GuideBrowser, ItemShortcuts, SearchResults } from '@/features/item-search';
+import {
+  GuideBrowser,
+  ItemShortcuts,
+  SearchResults,
+  usePreparedSearch,
+} from '@/features/item-search';
 import { PhotoScan } from '@/features/photo-scan';
-import { prepareSearch } from '@/shared/domain/sorting';
 import { useOnline } from '@/shared/hooks/use-online';
 import { useServices } from '@/shared/services';
 import { Banner, Screen, ScreenHeader, TextField } from '@/shared/ui';
@@ -17,10 +21,7 @@ export function ScanScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
 
-  useEffect(() => {
-    const task = requestIdleCallback(prepareSearch);
-    return () => cancelIdleCallback(task);
-  }, []);
+  usePreparedSearch();
 
   return (
     <Screen>

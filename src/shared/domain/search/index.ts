@@ -1,3 +1,3 @@
 export { isBag } from './evidence';
 export { search, type Verdict } from './search';
-export { buildIndex, type Searchable, type SearchIndex } from './search-index';
+export { emptyIndex, extendIndex, type Searchable, type SearchIndex } from './search-index';

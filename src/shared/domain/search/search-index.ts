@@ -42,29 +42,34 @@ function toTerm(text: string, language: Language): Term {
   return { text, folded: tokens.join(' '), language, stems };
 }
 
-export function buildIndex(searchables: readonly Searchable[]): SearchIndex {
-  const vocabulary: SearchIndex['vocabulary'] = { nl: new Set(), fr: new Set(), en: new Set() };
-  const entries = searchables.map((searchable): Entry => {
+export function extendIndex(index: SearchIndex, searchables: readonly Searchable[]): void {
+  for (const searchable of searchables) {
     const terms = LANGUAGES.flatMap((language) =>
       searchable[language].map((text) => toTerm(text, language)),
     );
-    const stems = new Set<string>();
+    const entry: Entry = { ...searchable, terms, stems: new Set() };
     for (const term of terms) {
       for (const key of term.stems) {
-        stems.add(key);
-        vocabulary[term.language].add(key);
+        entry.stems.add(key);
+        index.vocabulary[term.language].add(key);
       }
     }
-    return { ...searchable, terms, stems };
-  });
-  const engine = new MiniSearch<Entry>({
-    fields: ['stems'],
-    extractField: (entry, field) => (field === 'id' ? entry.id : [...entry.stems].join(' ')),
-    tokenize: (text) => text.split(' '),
-    processTerm: (term) => term,
-  });
-  engine.addAll(entries);
-  return { engine, entries: new Map(entries.map((entry) => [entry.id, entry])), vocabulary };
+    index.entries.set(entry.id, entry);
+    index.engine.add(entry);
+  }
+}
+
+export function emptyIndex(): SearchIndex {
+  return {
+    engine: new MiniSearch<Entry>({
+      fields: ['stems'],
+      extractField: (entry, field) => (field === 'id' ? entry.id : [...entry.stems].join(' ')),
+      tokenize: (text) => text.split(' '),
+      processTerm: (term) => term,
+    }),
+    entries: new Map(),
+    vocabulary: { nl: new Set(), fr: new Set(), en: new Set() },
+  };
 }
 
 export function isKnown({ vocabulary }: SearchIndex, key: string): boolean {

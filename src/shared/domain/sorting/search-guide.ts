@@ -1,11 +1,20 @@
 import { casesOf, lazy, listItems } from '../guide';
-import { buildIndex, search, type Searchable, type SearchIndex, type Verdict } from '../search';
+import {
+  emptyIndex,
+  extendIndex,
+  search,
+  type Searchable,
+  type SearchIndex,
+  type Verdict,
+} from '../search';
 import type { Language } from '../text';
 import { findRule } from './browse';
 import { findMark, searchableMarks, type Mark } from './marks';
 import type { GuideContext, SortRule } from './sort-rule';
 
 export const MAX_QUERY_LENGTH = 200;
+
+const ITEMS_PER_STEP = 20;
 
 export interface SearchResult {
   verdict: Verdict;
@@ -23,11 +32,22 @@ export function listSearchables(): Searchable[] {
   return [...items, ...searchableMarks()];
 }
 
-const guideIndex = lazy(() => buildIndex(listSearchables()));
+const indexing = lazy(() => ({ index: emptyIndex(), waiting: listSearchables() }));
 
-/** Builds the index ahead of the first search. */
-export function prepareSearch(): void {
-  guideIndex();
+/**
+ * Builds a little of the index ahead of the first search, since all of it at once would freeze the
+ * screen. Tells whether the index is complete.
+ */
+export function prepareSearch(): boolean {
+  const { index, waiting } = indexing();
+  extendIndex(index, waiting.splice(0, ITEMS_PER_STEP));
+  return waiting.length === 0;
+}
+
+function guideIndex(): SearchIndex {
+  const { index, waiting } = indexing();
+  extendIndex(index, waiting.splice(0));
+  return index;
 }
 
 export function searchIn(
