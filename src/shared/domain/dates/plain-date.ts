@@ -13,6 +13,10 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+export function compareDates(first: IsoDate, second: IsoDate): number {
+  return Number(first > second) - Number(first < second);
+}
+
 export function firstOfMonth(date: IsoDate, monthsLater = 0): IsoDate {
   const first = new Date(date);
   first.setUTCMonth(first.getUTCMonth() + monthsLater, 1);

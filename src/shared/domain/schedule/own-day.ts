@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { hasStreet, type Home } from '../address';
-import { daysBetween, type IsoDate, shiftDate } from '../dates';
+import { compareDates, daysBetween, type IsoDate, shiftDate } from '../dates';
 import type { StreamId } from '../streams';
 import { type Collection, roundKey } from './collection';
 
@@ -79,5 +79,5 @@ export function upcomingCollections(
     const key = roundKey(collection);
     if (collection.date >= today && !rounds.has(key)) rounds.set(key, collection);
   }
-  return [...rounds.values()].sort((first, second) => daysBetween(second.date, first.date));
+  return [...rounds.values()].sort((first, second) => compareDates(first.date, second.date));
 }
