@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { getCategory } from '@/shared/domain/categories';
 import type { ChallengeStatus } from '@/shared/domain/rewards';
 import { useLanguage } from '@/shared/i18n';
-import { Banner, Button, ProgressBar, Sheet, Text } from '@/shared/ui';
+import { Banner, Button, ProgressBar, Text } from '@/shared/ui';
+import { Sheet } from '@/shared/ui/sheet';
 
 import { openGuide, useProgressText } from '../challenge-list';
 import { ChallengeMedal } from '../medal';

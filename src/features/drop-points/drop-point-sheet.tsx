@@ -6,7 +6,8 @@ import { localName } from '@/shared/domain/address';
 import { directionsUrl, DROP_POINT_TYPE_NAMES, type NearbyPoint } from '@/shared/domain/geo';
 import { useLinks } from '@/shared/hooks/use-links';
 import { useLanguage } from '@/shared/i18n';
-import { Banner, Button, IconTile, Section, Sheet, StreamChip, Text } from '@/shared/ui';
+import { Banner, Button, IconTile, Section, StreamChip, Text } from '@/shared/ui';
+import { Sheet } from '@/shared/ui/sheet';
 
 import { OpeningStatus } from './opening-status';
 import { OpeningWeek } from './opening-week';

@@ -5,7 +5,8 @@ import { Pressable, View } from 'react-native';
 import { MarkCard, MarkSymbol } from '@/features/product-marks';
 import { listMarks, type Mark, type MarkGroup } from '@/shared/domain/sorting';
 import { useGuideContext } from '@/shared/hooks/use-guide-context';
-import { Screen, ScreenHeader, SegmentedControl, Sheet, Text } from '@/shared/ui';
+import { Screen, ScreenHeader, SegmentedControl, Text } from '@/shared/ui';
+import { Sheet } from '@/shared/ui/sheet';
 
 const GROUPS: MarkGroup[] = ['material', 'hazard', 'other'];
 

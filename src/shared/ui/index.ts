@@ -1,3 +1,4 @@
+// Start-up loads all of these. Sheet is imported by its own path, since its library is large.
 export * from './banner';
 export * from './button';
 export * from './card';
@@ -16,7 +17,6 @@ export * from './screen';
 export * from './section';
 export * from './segmented-control';
 export * from './select';
-export * from './sheet';
 export * from './step-screen';
 export * from './stream-chip';
 export * from './text-field';
