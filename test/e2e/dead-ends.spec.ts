@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { onboard } from '../support/address-steps';
-import { button, heading, openApp, press, visibleText } from '../support/browser-app';
+import { button, heading, openApp, openTab, press, visibleText } from '../support/browser-app';
 
 test('a link to something unknown lands on the calendar or the guide', async ({ page }) => {
   await openApp(page, { path: '/no/such/page' });
@@ -28,8 +28,12 @@ test('before onboarding, every link lands on the welcome screen', async ({ page 
 });
 
 test('a screen that keeps failing shows the crash screen, which leads back', async ({ page }) => {
-  await openApp(page, { path: '/guide' });
-  await page.evaluate(() => {
+  async function expectWayOn() {
+    await expect(visibleText(page, 'Something went wrong')).toBeVisible();
+    await press(page, 'Try again');
+    await expect(visibleText(page, 'Reminder: today at 19:00')).toBeVisible();
+  }
+  await page.addInitScript(() => {
     const { sort } = Array.prototype;
     // eslint-disable-next-line no-extend-native -- breaks the A to Z list of items, and only that
     Array.prototype.sort = function (compare) {
@@ -38,9 +42,11 @@ test('a screen that keeps failing shows the crash screen, which leads back', asy
     };
   });
 
-  await press(page, /^Batteries/);
-  await expect(visibleText(page, 'Something went wrong')).toBeVisible();
-  await press(page, 'Try again');
+  await openApp(page, { path: '/guide/batteries' });
+  await expectWayOn();
 
-  await expect(visibleText(page, 'Reminder: today at 19:00')).toBeVisible();
+  await openTab(page, 'Scan');
+  await press(page, /^Browse the guide/);
+  await press(page, /^Batteries/);
+  await expectWayOn();
 });
