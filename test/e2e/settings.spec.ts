@@ -84,6 +84,17 @@ test('another postcode does not propose the former street and number', async ({ 
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
+test('another street in the same town asks for its own number', async ({ page }) => {
+  await openApp(page, { path: '/settings/address' });
+  await enterPostcode(page, '9000');
+
+  await field(page, 'Street').fill('kerk');
+  await press(page, 'Kerkstraat');
+
+  await expect(field(page, 'House number')).toHaveValue('');
+  await expect(button(page, 'Save')).toBeDisabled();
+});
+
 test('skipping the street without moving keeps the calendar', async ({ page }) => {
   await openApp(page, { path: '/settings' });
   await press(page, /^Address/);

@@ -28,6 +28,7 @@ export function StreetStep({ form, progress, onDone, onSkip }: StreetStepProps):
 
   function pick(street: Street): void {
     const houseNumber = houseNumberOnLine(field.value, street.name);
+    if (street.name !== form.getValues('street')?.name) form.setValue('houseNumber', '');
     form.setValue('street', street);
     form.setValue('streetQuery', street.name);
     if (houseNumber) form.setValue('houseNumber', houseNumber, { shouldValidate: true });
