@@ -59,7 +59,13 @@ test('a month that was left open stays put until it has passed', async ({ page }
 test('a chip opens what goes in and stays out, and each item its own answer', async ({ page }) => {
   await openApp(page);
 
-  await button(page, 'PMD').first().click();
+  await button(page, 'PMD')
+    .first()
+    .evaluate((chip) => {
+      // A double tap must not stack the screen twice.
+      chip.click();
+      chip.click();
+    });
 
   await expect(visibleText(page, 'Next collection: tomorrow')).toBeVisible();
   await expect(page.getByRole('main')).toContainText(/Goes in.*Drink can.*Stays out.*Motor oil/);

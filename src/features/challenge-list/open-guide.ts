@@ -3,5 +3,5 @@ import { router } from 'expo-router';
 import type { CategoryId } from '@/shared/domain/categories';
 
 export function openGuide(category: CategoryId): void {
-  router.push({ pathname: '/guide/[category]', params: { category } });
+  router.navigate({ pathname: '/guide/[category]', params: { category } });
 }

@@ -30,7 +30,7 @@ export function CollectionChips({ collections }: { collections: Collection[] }):
           <Pressable
             key={collection.id}
             role="button"
-            onPress={() => router.push(`/stream/${collection.streamId}`)}
+            onPress={() => router.navigate(`/stream/${collection.streamId}`)}
             className="min-h-11 max-w-full justify-center py-1 active:opacity-70"
           >
             <StreamChip streamId={collection.streamId} label={nameOf(collection)} />

@@ -12,13 +12,13 @@ export function GuideBrowser(): ReactElement {
         icon="shape-outline"
         title={t('categories.title')}
         subtitle={t('categories.subtitle')}
-        onPress={() => router.push('/guide')}
+        onPress={() => router.navigate('/guide')}
       />
       <Row
         icon="recycle-variant"
         title={t('marks.title')}
         subtitle={t('marks.subtitle')}
-        onPress={() => router.push('/marks')}
+        onPress={() => router.navigate('/marks')}
       />
     </RowGroup>
   );

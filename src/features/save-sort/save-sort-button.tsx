@@ -29,7 +29,7 @@ export function SaveSortButton(item: SortedItem): ReactElement {
     );
   }
 
-  const openHistory = { label: t('history.title'), onPress: () => router.push('/history') };
+  const openHistory = { label: t('history.title'), onPress: () => router.navigate('/history') };
   return (
     <View className="gap-3">
       {outcome && (

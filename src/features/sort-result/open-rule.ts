@@ -3,5 +3,5 @@ import { router } from 'expo-router';
 import type { SortRule } from '@/shared/domain/sorting';
 
 export function openRule({ id, state }: SortRule): void {
-  router.push({ pathname: '/item/[id]', params: { id, state } });
+  router.navigate({ pathname: '/item/[id]', params: { id, state } });
 }

@@ -24,7 +24,7 @@ export function BadgesScreen(): ReactElement {
           <IconButton
             icon="history"
             label={t('history.title')}
-            onPress={() => router.push('/history')}
+            onPress={() => router.navigate('/history')}
           />
         }
       />

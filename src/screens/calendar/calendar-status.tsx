@@ -49,7 +49,7 @@ export function CalendarStatus({
   const action: Action =
     remedy === 'retry'
       ? { label: t('common:retry'), onPress: onRetry }
-      : { label: t(remedy), onPress: () => router.push('/settings/address') };
+      : { label: t(remedy), onPress: () => router.navigate('/settings/address') };
 
   if (hasDates) {
     const ownDaysOnly = problem === 'no-address' || problem === 'no-calendar';
@@ -69,7 +69,7 @@ export function CalendarStatus({
       <Button
         variant="secondary"
         label={t('addOwnDays')}
-        onPress={() => router.push('/settings/own-day')}
+        onPress={() => router.navigate('/settings/own-day')}
       />
     </EmptyState>
   );

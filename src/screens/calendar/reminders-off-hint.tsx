@@ -15,7 +15,10 @@ export function RemindersOffHint(): ReactElement | null {
       icon="bell-off-outline"
       tone={enabled ? 'warning' : 'muted'}
       title={t(on ? 'reminders:failed' : 'reminders:blocked.title')}
-      action={{ label: t('reminderSettings'), onPress: () => router.push('/settings/reminders') }}
+      action={{
+        label: t('reminderSettings'),
+        onPress: () => router.navigate('/settings/reminders'),
+      }}
     />
   );
 }

@@ -22,7 +22,7 @@ export function CategoriesScreen(): ReactElement {
               icon={iconNamed(icon)}
               iconColour={colours.accent}
               title={label[language]}
-              onPress={() => router.push(`/guide/${id}`)}
+              onPress={() => router.navigate(`/guide/${id}`)}
             />
           );
         })}

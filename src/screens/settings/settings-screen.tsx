@@ -26,14 +26,14 @@ export function SettingsScreen(): ReactElement {
           icon="home-outline"
           title={t('address')}
           subtitle={describeHome(profile, profile.language)}
-          onPress={() => router.push('/settings/address')}
+          onPress={() => router.navigate('/settings/address')}
         />
         {associationInDoubt && (
           <Row
             icon="dump-truck"
             title={t('association.title')}
             subtitle={association.name}
-            onPress={() => router.push('/settings/association')}
+            onPress={() => router.navigate('/settings/association')}
           />
         )}
         <Row
@@ -44,13 +44,13 @@ export function SettingsScreen(): ReactElement {
               ? t('remindersAt', { time: profile.reminderTime })
               : t('remindersOff')
           }
-          onPress={() => router.push('/settings/reminders')}
+          onPress={() => router.navigate('/settings/reminders')}
         />
         <Row
           icon="calendar-edit-outline"
           title={t('ownDays:title')}
           subtitle={t('ownDaysHint')}
-          onPress={() => router.push('/settings/own-days')}
+          onPress={() => router.navigate('/settings/own-days')}
         />
       </RowGroup>
       <Section title={t('common:language')}>
@@ -61,7 +61,7 @@ export function SettingsScreen(): ReactElement {
           icon="information-outline"
           title={t('about.title')}
           subtitle={t('about.hint')}
-          onPress={() => router.push('/settings/about')}
+          onPress={() => router.navigate('/settings/about')}
         />
         <DeleteDataRow />
       </RowGroup>
