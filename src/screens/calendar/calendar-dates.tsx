@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CollectionList, NextCollectionCard } from '@/features/collection-list';
 import { MonthView } from '@/features/month-view';
-import { toCollectionDays } from '@/shared/domain/schedule';
+import { leadingDate, toCollectionDays } from '@/shared/domain/schedule';
 import type { Calendar } from '@/shared/hooks/use-calendar';
+import { useClock } from '@/shared/hooks/use-clock';
 import { SegmentedControl } from '@/shared/ui';
 
 import { DerivedDatesHint } from './derived-dates-hint';
@@ -17,7 +18,8 @@ export function CalendarDates({ calendar }: { calendar: Calendar }): ReactElemen
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const { collections, officialCalendarUrl } = calendar;
   const days = toCollectionDays(collections);
-  const [next, ...later] = days;
+  const nextDate = useClock((now) => leadingDate(days, now));
+  const next = days.find(({ date }) => date === nextDate);
   if (!next) return null;
 
   return (
@@ -31,7 +33,11 @@ export function CalendarDates({ calendar }: { calendar: Calendar }): ReactElemen
         value={view}
         onChange={setView}
       />
-      {view === 'list' ? <CollectionList days={later} /> : <MonthView days={days} />}
+      {view === 'list' ? (
+        <CollectionList days={days.filter((day) => day !== next)} />
+      ) : (
+        <MonthView days={days} />
+      )}
     </>
   );
 }

@@ -19,6 +19,8 @@ function watchClock(onTick: () => void): () => void {
 }
 
 /** Looks at the clock on each full minute, and renders only when the reading has changed. */
-export function useClock<Reading extends string | number>(read: (now: Date) => Reading): Reading {
+export function useClock<Reading extends string | number | undefined>(
+  read: (now: Date) => Reading,
+): Reading {
   return useSyncExternalStore(watchClock, () => read(new Date()));
 }

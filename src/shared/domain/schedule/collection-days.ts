@@ -1,10 +1,12 @@
-import type { IsoDate } from '../dates';
+import { belgianClockTime, belgianDate, type ClockTime, type IsoDate, shiftDate } from '../dates';
 import type { Collection } from './collection';
 
 export interface CollectionDay {
   date: IsoDate;
   collections: Collection[];
 }
+
+const DAYTIME_ROUNDS_END: ClockTime = '18:00';
 
 /** Takes collections that are sorted by date. */
 export function toCollectionDays(collections: readonly Collection[]): CollectionDay[] {
@@ -15,6 +17,19 @@ export function toCollectionDays(collections: readonly Collection[]): Collection
     else days.push({ date: collection.date, collections: [collection] });
   }
   return days;
+}
+
+/** The date to prepare for. In the evening, tomorrow's bags matter more than this morning's. */
+export function leadingDate(
+  [first, second]: readonly CollectionDay[],
+  now: Date,
+): IsoDate | undefined {
+  if (!first || second?.date !== shiftDate(belgianDate(now), 1)) return first?.date;
+  const time = belgianClockTime(now);
+  const stillToGoOut = first.collections.some(
+    ({ putOut }) => putOut?.day === 'same-day' && time < putOut.until,
+  );
+  return time < DAYTIME_ROUNDS_END || stillToGoOut ? first.date : second.date;
 }
 
 /** Services publish a year at a time, so one that ends this December is waiting for the next. */
