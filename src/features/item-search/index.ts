@@ -1,4 +1,3 @@
-export * from './guide-browser';
 export * from './item-shortcuts';
 export * from './search-results';
 export * from './use-prepared-search';

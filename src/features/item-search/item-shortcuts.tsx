@@ -6,6 +6,7 @@ import { useGuideContext } from '@/shared/hooks/use-guide-context';
 import { useScanStore } from '@/shared/stores/scan';
 
 import { RuleChips } from '../sort-result';
+import { GuideBrowser } from './guide-browser';
 
 export function ItemShortcuts(): ReactElement {
   const { t } = useTranslation('scan');
@@ -18,6 +19,7 @@ export function ItemShortcuts(): ReactElement {
         rules={recentIds.flatMap((id) => findRule(id, context) ?? [])}
       />
       <RuleChips title={t('common')} rules={commonRules(context)} />
+      <GuideBrowser />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/shared/hooks/use-links';
@@ -10,17 +10,30 @@ import { CaptureCard } from './capture-card';
 import { PhotoResult } from './photo-result';
 import { usePhotoScan } from './use-photo-scan';
 
+interface PhotoScanProps {
+  classifier: SortClassifier;
+  onSearch: () => void;
+  /** Called when there is something new to see at the top. */
+  onStage: () => void;
+  /** Shown under the camera, until there is a photo to talk about. */
+  children: ReactElement;
+}
+
 export function PhotoScan({
   classifier,
   onSearch,
-}: {
-  classifier: SortClassifier;
-  onSearch: () => void;
-}): ReactElement | null {
+  onStage,
+  children,
+}: PhotoScanProps): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const online = useOnline();
   const { openAppSettings } = useLinks();
   const { state, start, reset } = usePhotoScan(classifier);
+  const reportStage = useEffectEvent(onStage);
+
+  useEffect(() => {
+    reportStage();
+  }, [state]);
 
   if (state.status === 'answered') {
     return <PhotoResult classification={state.classification} onSearch={onSearch} onDone={reset} />;
@@ -33,7 +46,7 @@ export function PhotoScan({
       </HeroCard>
     );
   }
-  if (!online) return null;
+  if (!online) return children;
 
   const problem = state.status === 'idle' && state.problem;
   return (
@@ -52,6 +65,7 @@ export function PhotoScan({
         />
       )}
       <CaptureCard host={classifier.host} busy={state.status === 'picking'} onCapture={start} />
+      {children}
     </>
   );
 }

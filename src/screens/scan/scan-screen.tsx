@@ -1,13 +1,8 @@
 import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import type { ScrollView, TextInput } from 'react-native';
 
-import {
-  GuideBrowser,
-  ItemShortcuts,
-  SearchResults,
-  usePreparedSearch,
-} from '@/features/item-search';
+import { ItemShortcuts, SearchResults, usePreparedSearch } from '@/features/item-search';
 import { PhotoScan } from '@/features/photo-scan';
 import { useOnline } from '@/shared/hooks/use-online';
 import { useServices } from '@/shared/services';
@@ -17,6 +12,7 @@ export function ScanScreen(): ReactElement {
   const { t } = useTranslation('scan');
   const { sortClassifier } = useServices();
   const online = useOnline();
+  const screen = useRef<ScrollView>(null);
   const searchField = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
@@ -24,7 +20,7 @@ export function ScanScreen(): ReactElement {
   usePreparedSearch();
 
   return (
-    <Screen>
+    <Screen ref={screen}>
       <ScreenHeader title={t('title')} subtitle={t('subtitle')} />
       {!online && <Banner tone="warning" icon="wifi-off" message={t('offline')} />}
       <TextField
@@ -37,21 +33,24 @@ export function ScanScreen(): ReactElement {
         value={typed}
         onChangeText={setTyped}
       />
-      {query ? (
-        <SearchResults query={query} />
-      ) : (
-        <>
-          {sortClassifier ? (
-            <PhotoScan classifier={sortClassifier} onSearch={() => searchField.current?.focus()} />
-          ) : (
-            <Banner
-              icon="camera-off-outline"
-              title={t('problem.misconfigured.title')}
-              message={t('problem.misconfigured.message')}
-            />
-          )}
+      {query !== '' && <SearchResults query={query} />}
+      {query === '' && sortClassifier && (
+        <PhotoScan
+          classifier={sortClassifier}
+          onSearch={() => searchField.current?.focus()}
+          onStage={() => screen.current?.scrollTo({ y: 0, animated: false })}
+        >
           <ItemShortcuts />
-          <GuideBrowser />
+        </PhotoScan>
+      )}
+      {query === '' && !sortClassifier && (
+        <>
+          <Banner
+            icon="camera-off-outline"
+            title={t('problem.misconfigured.title')}
+            message={t('problem.misconfigured.message')}
+          />
+          <ItemShortcuts />
         </>
       )}
     </Screen>

@@ -40,7 +40,8 @@ export const MAX_TEXT_SCALE = 2;
 /** Titles start large, so they grow less: a long Dutch word must still fit on one line. */
 export const textScaleLimits: Partial<Record<string, number>> = {
   tiny: 1.1,
-  title: 1.4,
+  heading: 1.8,
+  title: 1.45,
   display: 1.2,
 };
 

@@ -7,7 +7,7 @@ import { type Action, TextButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
-import { useLargeText } from './use-large-text';
+import { useLargeText } from './use-text-scale';
 
 const SURFACES = { muted: 'bg-raised', warning: 'bg-warning-wash', danger: 'bg-danger-wash' };
 

@@ -87,7 +87,7 @@ export function TextButton({
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-11 min-w-11 max-w-full flex-row items-center gap-1.5 self-start active:opacity-70"
+      className="min-h-11 min-w-11 max-w-full flex-row items-center gap-1.5 self-start py-2 active:opacity-70"
     >
       <Text variant="label" tone={tone} className="shrink">
         {label}

@@ -23,5 +23,5 @@ export * from './text-field';
 export * from './text';
 export * from './toast';
 export * from './use-announcement';
-export * from './use-large-text';
+export * from './use-text-scale';
 export * from './use-steps';

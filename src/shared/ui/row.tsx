@@ -5,7 +5,7 @@ import { colours } from '@/shared/theme';
 
 import { Icon, type IconName, IconTile } from './icon';
 import { Text, type Tone } from './text';
-import { useLargeText } from './use-large-text';
+import { useLargeText } from './use-text-scale';
 
 interface RowContent {
   title: string;

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, type Ref, use } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -37,12 +37,13 @@ export function ScreenFrame({ children }: PropsWithChildren): ReactElement {
 interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 export function Screen({
   children,
   footer,
-  refreshControl,
+  ...scrollProps
 }: PropsWithChildren<ScreenProps>): ReactElement {
   const padding = useContentPadding();
   return (
@@ -50,8 +51,8 @@ export function Screen({
       <ScrollView
         className="flex-1"
         keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={[padding, { gap: 20 }]}
+        {...scrollProps}
+        contentContainerStyle={[padding, { flexGrow: 1, gap: 20 }]}
       >
         {children}
       </ScrollView>

@@ -15,7 +15,7 @@ const PROMISES = [
 export function WelcomeStep({ onDone }: { onDone: () => void }): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
   return (
-    <Screen footer={<Button label={t('welcome.start')} onPress={onDone} />}>
+    <Screen>
       <LanguageSwitch />
       <View className="items-center gap-1 py-6">
         <Logo size={96} />
@@ -38,6 +38,8 @@ export function WelcomeStep({ onDone }: { onDone: () => void }): ReactElement {
         ))}
       </RowGroup>
       <Banner icon="information-outline" message={t('common:disclaimer')} />
+      {/* Not a footer: on a small screen too, the way in leads past the disclaimer. */}
+      <Button label={t('welcome.start')} onPress={onDone} className="mt-auto" />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ export const scan = defineMessages({
     common: 'Often asked',
     search: {
       label: 'Search an item',
-      placeholder: 'Pizza box, battery, PP 5…',
+      placeholder: 'Pizza box, PP 5…',
       keepTyping: 'Keep typing…',
       didYouMean: 'Did you mean',
       others: 'Other matches',
@@ -66,7 +66,7 @@ export const scan = defineMessages({
     common: 'Vaak gezocht',
     search: {
       label: 'Zoek een voorwerp',
-      placeholder: 'Pizzadoos, isomo, PP 5…',
+      placeholder: 'Pizzadoos, PP 5…',
       keepTyping: 'Typ verder…',
       didYouMean: 'Bedoelde je',
       others: 'Andere resultaten',
@@ -125,7 +125,7 @@ export const scan = defineMessages({
     common: 'Souvent cherchés',
     search: {
       label: 'Chercher un objet',
-      placeholder: 'Frigolite, pile, PP 5…',
+      placeholder: 'Frigolite, PP 5…',
       keepTyping: 'Continuez à taper…',
       didYouMean: 'Vouliez-vous dire',
       others: 'Autres résultats',

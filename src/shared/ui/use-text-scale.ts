@@ -7,8 +7,12 @@ const MIN_ROOMY_WIDTH = 260;
 /** For an entry point whose platform does not report its text scale. */
 export const TextScaleContext = createContext<number | undefined>(undefined);
 
+export function useTextScale(): number {
+  const { fontScale } = useWindowDimensions();
+  return use(TextScaleContext) ?? fontScale;
+}
+
 /** True when the text is so large that decoration must give way to it. */
 export function useLargeText(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / (use(TextScaleContext) ?? fontScale) < MIN_ROOMY_WIDTH;
+  return useWindowDimensions().width / useTextScale() < MIN_ROOMY_WIDTH;
 }
