@@ -40,14 +40,14 @@ function receive(finalUrl, text) {
 
 const complete = () => native.emit('didCompleteNetworkResponse', [REQUEST_ID, '', false]);
 
-test('asks the platform for progress, our name and no cookies', async () => {
+test('asks the platform for progress, our name, no cookies and no caching', async () => {
   const { reply, ...sent } = await startRequest();
   receive(ORIGIN, '"ok"');
   complete();
 
   expect(await reply).toBe('ok');
   expect(sent).toMatchObject({
-    headers: { 'user-agent': 'Sortenda/test' },
+    headers: { 'user-agent': 'Sortenda/test', 'cache-control': 'no-store' },
     incremental: true,
     withCredentials: false,
   });

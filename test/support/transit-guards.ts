@@ -11,7 +11,7 @@ import { LOOPBACK, rawReply, serveHttps } from './https-server';
 // Unlike a phone, jsdom applies CORS.
 const ANY_ORIGIN = {
   'Access-Control-Allow-Origin': '*',
-  'Access-Control-Allow-Headers': 'User-Agent',
+  'Access-Control-Allow-Headers': 'User-Agent, Cache-Control',
 };
 
 const reply = (status, body, headers) => () =>

@@ -75,7 +75,8 @@ async function sendGuarded(
 
 export function createHttpClient({ userAgent, origin }: HttpClientOptions): HttpClient {
   const axios = create({
-    headers: { 'User-Agent': userAgent },
+    // A phone would otherwise keep requests, address and all, in a cache that the app cannot erase.
+    headers: { 'User-Agent': userAgent, 'Cache-Control': 'no-store' },
     withCredentials: false,
     responseType: 'text',
     validateStatus: null,
