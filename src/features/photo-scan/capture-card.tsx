@@ -64,6 +64,7 @@ export function CaptureCard({ host, busy, onCapture }: CaptureCardProps): ReactE
         variant="secondary"
         icon="image-outline"
         label={t('capture.gallery')}
+        disabled={busy}
         onPress={() => request('gallery')}
       />
     </HeroCard>
