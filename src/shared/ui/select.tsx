@@ -28,7 +28,7 @@ export function Select<Value extends string>({
           itemStyle={[styles.option, styles.wheel]}
         >
           {options.map((option) => (
-            <Picker.Item key={option.value} {...option} />
+            <Picker.Item key={option.value} {...option} style={styles.listed} />
           ))}
         </Picker>
       </View>
@@ -40,4 +40,6 @@ const styles = StyleSheet.create({
   option: { color: colours.ink, fontFamily: fonts.regular, fontSize: typeScale.heading.size },
   picker: { minHeight: 52, borderWidth: 0, backgroundColor: colours.card },
   wheel: { height: 132 },
+  // Android's list would take its colours from the system theme.
+  listed: { color: colours.ink, backgroundColor: colours.card },
 });
