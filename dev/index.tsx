@@ -1,10 +1,12 @@
 import '@expo/metro-runtime';
+import './hidden-screens.css';
 
-import { Root } from '@/root/root';
-import { TextScaleContext } from '@/shared/ui';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
+
+import { Root } from '@/root/root';
+import { TextScaleContext } from '@/shared/ui';
 
 import { SampleDataControl } from './control/sample-data-control';
 import { useScenarioStore } from './scenario.store';

@@ -94,6 +94,10 @@ test("only a few of Brussels' 1,100 glass banks are drawn at a time", async ({ p
   await expect(page.getByTestId('map-marker')).toHaveCount(60);
   await expect(rows(page).first()).toBeVisible();
   expect(await rows(page).count()).toBeLessThan(40);
+
+  await openTab(page, 'Badges');
+  await expect(page.getByRole('button', { name: 'History' })).toBeVisible();
+  expect(await page.getByText(/\d\.\d\skm/).count()).toBeLessThan(40);
 });
 
 test('where no list exists, the map says so and offers the nearest park', async ({ page }) => {
