@@ -10,9 +10,10 @@ interface History {
 }
 
 export function useHistory(): History {
-  const pages = useHistoryStore();
   const [status, setStatus] = useState<History['status']>('loading');
   const loading = status === 'loading';
+  // Pages arrive one by one, and each would draw the screen again.
+  const pages = useHistoryStore((read) => (loading ? undefined : read));
 
   useEffect(() => {
     if (loading) void loadHistory().then((whole) => setStatus(whole ? 'complete' : 'incomplete'));
@@ -20,7 +21,7 @@ export function useHistory(): History {
 
   return {
     status,
-    records: loading ? [] : newestFirst(Object.values(pages).flat()),
+    records: pages ? newestFirst(Object.values(pages).flat()) : [],
     retry: () => setStatus('loading'),
   };
 }

@@ -71,7 +71,9 @@ async function readAndRepair<State>(options: RowOptions<State>): Promise<State |
 }
 
 function setLocked(name: string, locked: boolean): void {
-  const others = useStorageStatusStore.getState().lockedRows.filter((row) => row !== name);
+  const { lockedRows } = useStorageStatusStore.getState();
+  if (lockedRows.includes(name) === locked) return;
+  const others = lockedRows.filter((row) => row !== name);
   useStorageStatusStore.setState({ lockedRows: locked ? [...others, name] : others });
 }
 
