@@ -1,5 +1,6 @@
 import { createInstance, type ResourceLanguage } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 
 import { type Language, pickLanguage } from '@/shared/domain/text';
 
@@ -32,6 +33,12 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+/** Lighter than `useTranslation`, which counts in the rows of a list. */
 export function useLanguage(): Language {
-  return pickLanguage([useTranslation().i18n.language]);
+  return useSyncExternalStore(onLanguageChange, () => pickLanguage([i18n.language]));
 }
