@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 
 import { prepareSearch } from '@/shared/domain/sorting';
 
-/** Builds the index in idle moments, so that it is there by the time the keyboard is. */
+/** Builds the index while the user reaches for the keyboard, letting touches in between steps. */
 export function usePreparedSearch(): void {
   useEffect(() => {
     const step = (): void => {
-      if (!prepareSearch()) task = requestIdleCallback(step);
+      if (!prepareSearch()) timer = setTimeout(step);
     };
-    let task = requestIdleCallback(step);
-    return () => cancelIdleCallback(task);
+    let timer = setTimeout(step);
+    return () => clearTimeout(timer);
   }, []);
 }
