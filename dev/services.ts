@@ -6,9 +6,9 @@ import { DrawnMap } from './stand-ins/drawn-map/drawn-map';
 import { sampleDropPointSource } from './stand-ins/drop-point-source';
 import { devFileSharing } from './stand-ins/file-sharing';
 import { sampleLocator } from './stand-ins/locator';
+import { browserPhotoSource } from './stand-ins/photo-source';
 import { scenarioReminderScheduler } from './stand-ins/reminder-scheduler';
 import { sampleScheduleSource } from './stand-ins/schedule-source';
-import { browserPhotoSource } from './stand-ins/photo-source';
 import { fixedClassifier } from './stand-ins/sort-classifier';
 import { browserSystemLinks } from './stand-ins/system-links';
 

@@ -8,10 +8,10 @@ import { createHttpClient } from './http/axios-client';
 import { userAgentFor } from './http/user-agent';
 import { expoLocator } from './locator/expo-locator';
 import { configuredMapView } from './map-view/configured-map-view';
+import { expoPhotoSource } from './photo-source/expo-photo-source';
 import { createExpoReminderScheduler } from './reminder-scheduler/expo-reminder-scheduler';
 import { createPublicScheduleSource } from './schedule-source/public-schedule-source';
 import type { Services } from './services';
-import { expoPhotoSource } from './photo-source/expo-photo-source';
 import { configuredClassifier } from './sort-classifier/configured-classifier';
 import { expoSystemLinks } from './system-links/expo-system-links';
 

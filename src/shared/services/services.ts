@@ -6,9 +6,9 @@ import type { DropPointSource } from './drop-point-source';
 import type { FileSharing } from './file-sharing';
 import type { Locator } from './locator';
 import type { MapView } from './map-view';
+import type { PhotoSource } from './photo-source';
 import type { ReminderScheduler } from './reminder-scheduler';
 import type { ScheduleSource } from './schedule-source';
-import type { PhotoSource } from './photo-source';
 import type { SortClassifier } from './sort-classifier';
 import type { SystemLinks } from './system-links';
 
