@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { type Services, ServicesContext } from '@/shared/services';
 import { queryClient } from '@/shared/stores/query-client';
 
-const routes = require.context('../../app', true, /\.tsx$/);
+import { routes } from './routes';
 
 export function Root({ services }: { services: Services }): ReactElement {
   return (
