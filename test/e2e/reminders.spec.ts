@@ -41,7 +41,7 @@ test('the time moves every reminder, and the master switch stops them all', asyn
 
   await page.getByLabel('Hour').selectOption('20');
   await page.getByLabel('Minute').selectOption('30');
-  await expect(page.getByRole('switch', { name: 'PMD' })).toContainText('Today at 20:30');
+  await expect(page.getByRole('switch', { name: 'PMD' })).toContainText('today at 20:30');
   const times = (await scheduledReminders(page)).map((reminder) => reminder.slice(11, 16));
   expect([...new Set(times)]).toEqual(['20:30']);
 
@@ -95,6 +95,6 @@ test.describe('on a phone in Los Angeles', () => {
 
     await page.clock.fastForward('11:00');
 
-    await expect(residual).toContainText('Tomorrow at 19:00');
+    await expect(residual).toContainText('tomorrow at 19:00');
   });
 });

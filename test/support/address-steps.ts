@@ -4,7 +4,7 @@ import { i18n } from '@/shared/i18n';
 
 import { openTab, press } from './browser-app';
 
-export const VELDSTRAAT = { postcode: '9000', street: 'Veldstraat', houseNumber: '12' };
+const VELDSTRAAT = { postcode: '9000', street: 'Veldstraat', houseNumber: '12' };
 
 export const field = (page, name) => page.getByRole('textbox', { name });
 
