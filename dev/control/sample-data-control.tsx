@@ -1,7 +1,8 @@
-import { Button, Dialog, RowGroup, Section, SwitchRow, Text } from '@/shared/ui';
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
+
+import { Button, Dialog, RowGroup, Section, SwitchRow, Text } from '@/shared/ui';
 
 
 import { SCENARIOS, useScenarioStore } from '../scenario.store';

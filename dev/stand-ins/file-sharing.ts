@@ -1,6 +1,7 @@
+import { Platform } from 'react-native';
+
 import type { FileSharing } from '@/shared/services/file-sharing';
 import { expoFileSharing } from '@/shared/services/file-sharing/expo-file-sharing';
-import { Platform } from 'react-native';
 
 const browserDownload: FileSharing = {
   share({ name, text, mimeType }) {

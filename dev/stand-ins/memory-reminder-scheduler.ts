@@ -1,10 +1,11 @@
+import { createStore, type StoreApi } from 'zustand';
+
 import { notificationId } from '@/shared/domain/reminders';
 import type {
   NotificationPermission,
   ReminderMessage,
   ReminderScheduler,
 } from '@/shared/services/reminder-scheduler';
-import { createStore, type StoreApi } from 'zustand';
 
 interface ScheduledNotification extends ReminderMessage {
   id: string;

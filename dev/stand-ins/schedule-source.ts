@@ -1,7 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { belgianDate, type IsoDate } from '@/shared/domain/dates';
 import { ServiceError } from '@/shared/services';
 import { MIN_STREET_QUERY_LENGTH, type ScheduleSource } from '@/shared/services/schedule-source';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { inScenario } from '../scenario.store';
 import { sampleCalendar } from './sample-calendar';

@@ -9,7 +9,7 @@ export const PHONE = {
 } satisfies BrowserContextOptions;
 
 /** A Tuesday morning. */
-export const NOW = '2027-01-12T10:00:00+01:00';
+const NOW = '2027-01-12T10:00:00+01:00';
 
 export const GHENT = {
   id: 'household-1',

@@ -4,9 +4,9 @@ import { Semaphore } from 'async-mutex';
 
 import type { Language } from '@/shared/domain/text';
 
-import { type NewPhone, withBrowser } from '../browser/with-browser';
 import { showScene } from './scene';
 import { SCENES } from './scenes';
+import { type NewPhone, withBrowser } from '../browser/with-browser';
 
 interface Phone {
   width: number;

@@ -1,6 +1,6 @@
+import type { Act, Scene } from './scene';
 import { historyRows } from '../bench/history-rows';
 import { GHENT, press, visibleText } from '../browser/phone';
-import type { Act, Scene } from './scene';
 
 const NO_STREET = { postcode: '2150', municipalityId: '11002', associationId: 'igean' };
 const BRUSSELS = {

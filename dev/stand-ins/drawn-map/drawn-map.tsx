@@ -1,9 +1,10 @@
-import type { Box, Position } from '@/shared/domain/geo';
-import type { MapViewProps } from '@/shared/services/map-view';
-import { colours } from '@/shared/theme';
 import type { ReactElement } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+
+import type { Box, Position } from '@/shared/domain/geo';
+import type { MapViewProps } from '@/shared/services/map-view';
+import { colours } from '@/shared/theme';
 
 import { DrawnTown } from './drawn-town';
 

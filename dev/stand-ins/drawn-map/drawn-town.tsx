@@ -1,6 +1,7 @@
-import { colours } from '@/shared/theme';
 import type { ReactElement } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
+
+import { colours } from '@/shared/theme';
 
 const WATER = '#0F2733';
 
