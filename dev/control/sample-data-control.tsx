@@ -4,7 +4,6 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { Button, Dialog, RowGroup, Section, SwitchRow, Text } from '@/shared/ui';
 
-
 import { SCENARIOS, useScenarioStore } from '../scenario.store';
 import { ScheduledReminders } from './scheduled-reminders';
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/shared/hooks/use-links';
@@ -29,11 +29,10 @@ export function PhotoScan({
   const online = useOnline();
   const { openAppSettings } = useLinks();
   const { state, start, reset } = usePhotoScan(classifier);
-  const reportStage = useEffectEvent(onStage);
 
   useEffect(() => {
-    reportStage();
-  }, [state]);
+    onStage();
+  }, [state, onStage]);
 
   if (state.status === 'answered') {
     return <PhotoResult classification={state.classification} onSearch={onSearch} onDone={reset} />;

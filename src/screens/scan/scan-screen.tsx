@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView, TextInput } from 'react-native';
 
@@ -16,6 +16,7 @@ export function ScanScreen(): ReactElement {
   const searchField = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
+  const scrollToTop = useCallback(() => screen.current?.scrollTo({ y: 0, animated: false }), []);
 
   usePreparedSearch();
 
@@ -38,7 +39,7 @@ export function ScanScreen(): ReactElement {
         <PhotoScan
           classifier={sortClassifier}
           onSearch={() => searchField.current?.focus()}
-          onStage={() => screen.current?.scrollTo({ y: 0, animated: false })}
+          onStage={scrollToTop}
         >
           <ItemShortcuts />
         </PhotoScan>
