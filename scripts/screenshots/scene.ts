@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 
 import type { Home } from '@/shared/domain/address';
 import type { Language } from '@/shared/domain/text';
@@ -20,6 +20,8 @@ const NAMESPACES = [
 
 // Long enough for the stand-ins to answer and for sheets to slide in.
 const SETTLE_MS = 1500;
+
+export type MessageKey = ParseKeys<typeof NAMESPACES>;
 
 export type Act = (page: Page, t: TFunction<typeof NAMESPACES>) => Promise<unknown>;
 

@@ -1,4 +1,4 @@
-import type { Act, Scene } from './scene';
+import type { Act, MessageKey, Scene } from './scene';
 import { historyRows } from '../bench/history-rows';
 import { GHENT, press, visibleText } from '../browser/phone';
 
@@ -23,13 +23,15 @@ const next: Act = (page, t) => press(page, t('continue'));
 const saveSort: Act = (page, t) => press(page, t('rewards:save.action'));
 const openCamera: Act = (page, t) => press(page, t('scan:capture.camera'));
 const consent: Act = (page, t) => press(page, t('scan:consent.accept'));
-const awaitCalendar: Act = (page, t) => visibleText(page, t('calendar:next')).waitFor();
+const see =
+  (key: MessageKey): Act =>
+  (page, t) =>
+    visibleText(page, t(key)).waitFor();
 
 const takePhoto: Act = async (page, t) => {
   await openCamera(page, t);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), consent(page, t)]);
   await chooser.setFiles('assets/splash-icon.png');
-  await visibleText(page, t('scan:classifying')).waitFor();
 };
 
 const goOffline: Act = async (page) => {
@@ -66,7 +68,7 @@ export const SCENES: Record<string, Scene> = {
     acts: [(page, t) => visibleText(page, t('calendar:export')).scrollIntoViewIfNeeded()],
   },
   'calendar-brussels': { home: BRUSSELS },
-  'calendar-offline': { scenario: 'notifications-denied', acts: [awaitCalendar, goOffline] },
+  'calendar-offline': { scenario: 'notifications-denied', acts: [see('calendar:next'), goOffline] },
   'calendar-no-address': { home: NO_STREET },
   'calendar-none': { scenario: 'no-calendar' },
   'calendar-failed': { scenario: 'feeds-down' },
@@ -74,16 +76,24 @@ export const SCENES: Record<string, Scene> = {
 
   scan: { path: '/scan' },
   'scan-consent': { path: '/scan', acts: [openCamera] },
-  'scan-answer': { path: '/scan', acts: [takePhoto] },
+  'scan-answer': { path: '/scan', acts: [takePhoto, see('scan:wrong')] },
   'scan-saved': { path: '/scan', acts: [takePhoto, saveSort] },
-  'scan-not-sure': { path: '/scan', scenario: 'low-confidence', acts: [takePhoto] },
-  'scan-timeout': { path: '/scan', scenario: 'timeout', acts: [takePhoto] },
+  'scan-not-sure': {
+    path: '/scan',
+    scenario: 'low-confidence',
+    acts: [takePhoto, see('scan:unsure.title')],
+  },
+  'scan-timeout': {
+    path: '/scan',
+    scenario: 'timeout',
+    acts: [takePhoto, see('scan:problem.no-answer.title')],
+  },
   'scan-camera-denied': { path: '/scan', scenario: 'camera-denied', acts: [openCamera, consent] },
   'scan-offline': { path: '/scan', scenario: 'offline' },
   'scan-no-endpoint': { path: '/scan', scenario: 'no-keys' },
-  'search-answer': { path: '/scan', acts: [write('pizzadoos')] },
-  'search-unsure': { path: '/scan', acts: [write('koff')] },
-  'search-none': { path: '/scan', acts: [write('qzxwv')] },
+  'search-answer': { path: '/scan', acts: [write('pizza box'), see('rewards:save.action')] },
+  'search-unsure': { path: '/scan', acts: [write('koff'), see('scan:search.didYouMean')] },
+  'search-none': { path: '/scan', acts: [write('qzxwv'), see('scan:search.none.title')] },
   guide: { path: '/guide' },
   'guide-category': { path: '/guide/cosmetics' },
   'guide-item': { path: '/item/lipstick', home: BRUSSELS },
