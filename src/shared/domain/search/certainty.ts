@@ -2,7 +2,7 @@ import { foreignTraits, type Evidence } from './evidence';
 import { areLeftoversHarmless } from './leftovers';
 import type { Match } from './match-term';
 import { isThing, type Query } from './query';
-import { clashes } from './traits';
+import { clashes, isMaterial } from './traits';
 
 const TIE_MARGIN = 0.1;
 /** Shorter words ("eau", "test") mean too much to stand for the items that happen to use them. */
@@ -38,6 +38,17 @@ function hasOddTrait(match: Match, { query, streamOf }: Evidence): boolean {
   );
 }
 
+/**
+ * Half a name is enough when more words point to it, when several items agree ("tondeuse"), or
+ * when it lacks only a material ("plinthe").
+ */
+function isNamed({ isWhole, missing, unexplained }: Match, rivals: Match[], query: Query): boolean {
+  const explained = query.words.filter((word) => isThing(word) && !unexplained.includes(word));
+  if (isWhole || explained.length > 1) return true;
+  const isTelling = explained.some((word) => word.stem.length >= MIN_TELLING_LENGTH);
+  return isTelling && (rivals.length > 0 || missing.every(({ trait }) => isMaterial(trait)));
+}
+
 /** Whether nothing in the query, or in the other matches, could change the match's stream. */
 export function isCertain(match: Match, evidence: Evidence): boolean {
   const { query, matches, streamOf } = evidence;
@@ -45,12 +56,6 @@ export function isCertain(match: Match, evidence: Evidence): boolean {
   if (rivals.some((rival) => streamOf(rival.entry) !== streamOf(match.entry))) return false;
   if (match.isVerbatim) return true;
 
-  // Half a name ("tondeuse") is enough when several items agree, or when more words point to it.
-  const explained = query.words.filter(
-    (word) => isThing(word) && !match.unexplained.includes(word),
-  );
-  const isTelling = explained.some((word) => word.stem.length >= MIN_TELLING_LENGTH);
-  const isNamed = match.isWhole || (isTelling && rivals.length > 0) || explained.length > 1;
-  if (!isNamed || !match.isTrusted || !match.hasHead) return false;
+  if (!match.isTrusted || !match.hasHead || !isNamed(match, rivals, query)) return false;
   return !hasOddTrait(match, evidence) && areLeftoversHarmless(match, evidence);
 }

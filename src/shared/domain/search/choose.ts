@@ -2,9 +2,9 @@ import type { ItemState } from '../guide';
 import { isCertain } from './certainty';
 import { isBag, isBareContainer, othersNamed, type Evidence } from './evidence';
 import { isPack } from './lexicon';
-import { QUALITY } from './look-up';
 import type { Match } from './match-term';
 import { isAdded } from './read-words';
+import { QUALITY } from './reading';
 import { isMaterial, stateNamed } from './traits';
 
 export interface Choice {

@@ -1,9 +1,9 @@
 import type { Language } from '../text';
 import { isVague } from './lexicon';
-import { QUALITY } from './look-up';
 import { overlapOf, weigh, type Overlap } from './overlap';
 import { isThing, type Query } from './query';
 import { isAdded, type Word } from './read-words';
+import { QUALITY } from './reading';
 import type { Entry, Term } from './search-index';
 import { isMaterial } from './traits';
 

@@ -1,7 +1,7 @@
 import { isPack } from './lexicon';
-import { QUALITY, type Reading } from './look-up';
 import { headOf, isThing, type Query } from './query';
 import { readWords, type Word } from './read-words';
+import { QUALITY, type Reading } from './reading';
 import type { Term } from './search-index';
 
 const WEIGHT = { thing: 1, trait: 0.6, weak: 0.3 };

@@ -50,9 +50,11 @@ function detectLanguage(stems: string[], preferred: Language, index: SearchIndex
 }
 
 export function readQuery(text: string, appLanguage: Language, index: SearchIndex): Query {
-  const found = lookUp(readWords(text), index);
   const tokens = tokenize(text);
-  const stems = [...tokens.map(stem), ...found.words.map((word) => word.stem)];
+  const typed = tokens.map(stem);
+  const found = lookUp(readWords(text), detectLanguage(typed, appLanguage, index), index);
+  // The parts of a compound tell more of its language.
+  const stems = [...typed, ...found.words.map((word) => word.stem)];
   const language = detectLanguage(stems, appLanguage, index);
   return {
     ...found,

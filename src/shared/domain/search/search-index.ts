@@ -1,4 +1,4 @@
-import MiniSearch from 'minisearch';
+import MiniSearch, { type SearchOptions } from 'minisearch';
 
 import type { CategoryId } from '../categories';
 import type { ItemState } from '../guide';
@@ -74,4 +74,17 @@ export function emptyIndex(): SearchIndex {
 
 export function isKnown({ vocabulary }: SearchIndex, key: string): boolean {
   return LANGUAGES.some((language) => vocabulary[language].has(key));
+}
+
+export function stemsNear({ engine }: SearchIndex, text: string, options: SearchOptions): string[] {
+  return [...new Set(engine.search(text, options).flatMap((hit) => hit.terms))];
+}
+
+export function entriesWith(
+  { engine, entries }: SearchIndex,
+  keys: string[],
+  combineWith: 'AND' | 'OR',
+): Entry[] {
+  const hits = engine.search(keys.join(' '), { combineWith });
+  return hits.flatMap((hit) => entries.get(hit.id as string) ?? []);
 }
