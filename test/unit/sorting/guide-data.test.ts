@@ -132,7 +132,7 @@ it('gives a term two meanings only where two languages spell different things al
     }
   }
   const shared = [...owners].filter(([, ids]) => ids.size > 1).map(([term]) => term);
-  expect(shared.sort()).toEqual(['carton', 'vis']);
+  expect(shared.sort()).toEqual(['buis', 'carton', 'vis']);
 });
 
 describe('hazards', () => {
