@@ -21,6 +21,8 @@ describe('searchGuide', () => {
     ['a split compound', 'yoghurt potje', 'yoghurt-pot'],
     ['a compound turned round', 'potje van yoghurt', 'yoghurt-pot'],
     ['a compound that the guide lacks', 'lachgasbus', 'nitrous-oxide-cylinder'],
+    ['a compound with another end', 'espressoapparaat', 'coffee-machine'],
+    ['an inflected adjective', 'vochtige doekjes', 'wet-wipe'],
     ['a missing letter', 'baterijen', 'household-battery'],
     ['swapped letters', 'frigoltie', 'polystyrene'],
     ['a Dutch question', 'waar moet een kapotte koffiezet', 'coffee-machine'],
@@ -31,6 +33,10 @@ describe('searchGuide', () => {
     ['a list', 'Plumes, poils', 'pet-hair'],
     ['a Dutch head noun', 'gsm hoesje', 'phone-case'],
     ['a French head noun', 'chargeur de gsm', 'charger'],
+    ['a product after its pack', 'aérosol de déodorant vide', 'deodorant-spray'],
+    ['the form of a chemical', 'gel décapant', 'paint-stripper'],
+    ['a name without its material', 'opbergdoos', 'storage-box'],
+    ['an English pile', 'pile of dry leaves', 'leaves'],
     ['a lid on the item', 'glass jam jar with metal lid', 'jam-jar'],
     ['a material code on the item', 'emmer PP 5', 'bucket'],
   ])('understands %s: %s', (_, query, id) => {
@@ -59,6 +65,12 @@ describe('searchGuide', () => {
     ['speelgoed met batterij', 'electronics'],
     ['laptop zonder batterij', 'electronics'],
     ['talking teddy bear', 'electronics'],
+    ['jumper with led lights', 'electronics'],
+    ['trottinette sans moteur', 'park'],
+    ['souche', 'garden'],
+    ['boîte de médicaments', 'medicine'],
+    ['boîte de médicaments vide', 'paper'],
+    ['pizza box with grease stains', 'residual'],
     ['metalen elektrische kurkentrekker', 'electronics'],
     ['bonbonne de gaz rechargeable', 'deposit'],
     ['propere pizzadoos', 'paper'],
@@ -87,6 +99,19 @@ describe('searchGuide', () => {
     ['half a word', 'koffiez'],
   ])('only suggests for %s: %s', (_, query) => {
     expect(answer(query).verdict).toBe('unsure');
+  });
+
+  it.each([
+    ['an English word that ends in an item', 'redcoat'],
+    ['an English word that splits in Dutch', 'tearoom'],
+    ['a word that sounds like an item in another language', 'cousin'],
+    ['an anagram of an item', 'falcon'],
+    ['an item after a Dutch prefix', 'verzekering'],
+    ['a Dutch compound that ends in a place', 'verfwinkel'],
+    ['a chemical that ends in a food', 'etspasta'],
+    ['a medicine in the shape of a pen', 'Victoza pen'],
+  ])('is not sure of %s: %s', (_, query) => {
+    expect(answer(query, contextAt('9000', 'en')).verdict).not.toBe('sure');
   });
 
   it("reads a word of two languages in the app's", () => {

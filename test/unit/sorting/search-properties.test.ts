@@ -71,6 +71,8 @@ it.each(LANGUAGES)(
     );
     fc.assert(
       fc.property(pack, hazard, context, (outer, inner, { place }) => {
+        // An "olive oil bottle with oil" holds no chemical.
+        fc.pre(!outer.includes(inner));
         const { rules } = searchGuide(`${outer} ${WITH[language]} ${inner}`, { place, language });
         expect(isBag(rules[0].streamId)).toBe(false);
       }),

@@ -14,8 +14,8 @@ function explainsMore(first: Match, second: Match): boolean {
 
 /** Whether another entry reads the query as well as the best one does. */
 function isRival(other: Match, best: Match, { language }: Query): boolean {
-  if (other.entry === best.entry || !other.isTrusted) return false;
-  const isTied = best.score - other.score < TIE_MARGIN && !explainsMore(best, other);
+  if (other.entry === best.entry || !other.isTrusted || explainsMore(best, other)) return false;
+  const isTied = best.score - other.score < TIE_MARGIN;
   if (isTied && (other.isWhole || other.covered.length > best.covered.length)) return true;
   if (!other.hasHead || other.covered.length < best.covered.length) return false;
   // English "tongs" are not the French sandals.

@@ -13,8 +13,9 @@ export interface Choice {
   isSure: boolean;
 }
 
-/** A substance taints what it is named beside. A tv's box or a car's seat is no hazard, though. */
+/** A substance taints what it is named beside; a tv's box, a car's seat or a stain is no hazard. */
 function taints(hazard: Match, { streamOf }: Evidence): boolean {
+  if (hazard.covered.every(({ trait }) => trait === 'soiled')) return false;
   const streamId = streamOf(hazard.entry);
   if (streamId === 'electronics') return hazard.covered.some(isAdded);
   return streamId !== 'specialist' || hazard.entry.category !== 'vehicle';

@@ -1,4 +1,4 @@
-import { isFunctionWord, isPack, meaningOf } from './lexicon';
+import { isFunctionWord, isPack, isRemains, meaningOf } from './lexicon';
 import { wordMeaning, type Word } from './read-words';
 import { QUALITY, type Reading } from './reading';
 import { entriesWith, isKnown, type SearchIndex } from './search-index';
@@ -7,11 +7,11 @@ import { stem } from './stem';
 const MIN_PART_LENGTH = 3;
 const MIN_LONE_HEAD_LENGTH = 5;
 /** These make a new word, not a compound: a "verzekering" is no zekering. */
-const ENDS_IN_PREFIX = /(be|ont|ver)$/;
+const PREFIXES = ['be', 'ont', 'ver'];
 const JOINTS = ['', 's', 'en', 'n', 'e'];
 
 function isPart(text: string, vocabulary: Set<string>): boolean {
-  if (isFunctionWord(text)) return false;
+  if (isFunctionWord(text) || PREFIXES.includes(text)) return false;
   return (
     vocabulary.has(stem(text)) || (text.length > MIN_PART_LENGTH && meaningOf(text) !== undefined)
   );
@@ -33,9 +33,10 @@ function splitIn(text: string, vocabulary: Set<string>, maxParts: number): strin
 function toWords(compound: Word, parts: string[]): Word[] {
   return parts.map((text, at) => {
     const { role, trait } = wordMeaning(text);
-    // A "flesopener" is no container.
-    const isModifier = at < parts.length - 1 && isPack({ role });
-    return { ...compound, role: isModifier ? 'noun' : role, trait, text, stem: stem(text) };
+    const key = stem(text);
+    // A "flesopener" is no container, and "loodwit" no colour.
+    const isNoun = at < parts.length - 1 ? isPack({ role }) : role === 'weak' && !isRemains(key);
+    return { ...compound, role: isNoun ? 'noun' : role, trait, text, stem: key };
   });
 }
 
@@ -58,7 +59,7 @@ export function splitOffHead(word: Word, { vocabulary }: SearchIndex): Word[] {
     const start = word.text.slice(0, cut);
     const head = word.text.slice(cut);
     const key = stem(head);
-    if (!vocabulary.nl.has(key) || ENDS_IN_PREFIX.test(start)) continue;
+    if (!vocabulary.nl.has(key) || PREFIXES.some((prefix) => start.endsWith(prefix))) continue;
     if (key.length >= MIN_LONE_HEAD_LENGTH || isPack(meaningOf(head))) {
       return toWords(word, [start, head]);
     }

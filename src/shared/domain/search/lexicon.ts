@@ -25,6 +25,10 @@ const INFLECTED_ROLES: readonly Role[] = ['weak', 'container', 'wrapping', 'trai
 
 const FUNCTION_ROLES: readonly Role[] = ['filler', 'about', 'with', 'not'];
 
+function toStems(list: string): string[] {
+  return tokenize(list).map(stem);
+}
+
 const lexicon = lazy(() => {
   const byText = new Map<string, Meaning>();
   const byStem = new Map<string, Meaning>();
@@ -39,13 +43,11 @@ const lexicon = lazy(() => {
   for (const [trait, lists] of Object.entries(words.traits)) {
     add(lists, { role: 'trait', trait: trait as Trait });
   }
-  const toStems = (list: string): string[] => tokenize(list).map(stem);
   return {
     byText,
     byStem,
     synonyms: words.synonyms.map(toStems),
-    fittings: toStems(words.fittings),
-    vague: toStems(words.vague),
+    compoundEnds: words.compoundEnds.map(toStems),
   };
 });
 
@@ -69,12 +71,27 @@ export function synonymsOf(key: string): string[] {
   return lexicon().synonyms.find((group) => group.includes(key)) ?? [];
 }
 
-/** A lid, label or handle, which does not change the bin of the item that it comes with. */
-export function isFitting(key: string): boolean {
-  return lexicon().fittings.includes(key);
+/** The stem with each end that means the same: "lastoestel" as "lasapparaat". */
+export function withOtherEnds(key: string): string[] {
+  return lexicon().compoundEnds.flatMap((ends) => {
+    const own = ends.find((end) => key.endsWith(end));
+    return own ? ends.map((end) => key.slice(0, -own.length) + end) : [];
+  });
 }
 
-/** A word with many senses: a "sheet" is linen, but a "plywood sheet" is not. */
-export function isVague(key: string): boolean {
-  return lexicon().vague.includes(key);
+function listedIn(...lists: string[]): (key: string) => boolean {
+  const keys = lazy(() => new Set(lists.flatMap(toStems)));
+  return (key) => keys().has(key);
 }
+
+/** A lid, label or handle, which does not change the bin of the item that it comes with. */
+export const isFitting = listedIn(words.fittings);
+
+/** A powder, gel or liquid, which is whatever it is made of. */
+export const isForm = listedIn(words.forms);
+
+/** A word with many senses: a "sheet" is linen, but a "plywood sheet" is not. */
+export const isVague = listedIn(words.vague, words.forms);
+
+/** A compound's end that leaves the thing what it is: "verfresten", unlike "verfwinkel". */
+export const isRemains = listedIn(words.remains);

@@ -25,10 +25,9 @@ export function lookUp(typed: Word[], language: Language, index: SearchIndex): L
       : { words: [word], readings: [...asTyped(word), ...completed] };
   });
   const words = read.flatMap((each) => each.words);
-  const rejoined = words.length > typed.length ? joinings(words, index) : [];
 
   const readings = new Map<string, Reading>();
-  for (const reading of [...read.flatMap((each) => each.readings), ...joined, ...rejoined]) {
+  for (const reading of [...read.flatMap((each) => each.readings), ...joined]) {
     const { key, quality } = reading;
     if (quality > (readings.get(key)?.quality ?? 0)) readings.set(key, reading);
   }

@@ -1,5 +1,5 @@
 import type { Language } from '../text';
-import { isVague } from './lexicon';
+import { isForm, isPack, isVague } from './lexicon';
 import { overlapOf, weigh, type Overlap } from './overlap';
 import { isThing, type Query } from './query';
 import { isAdded, type Word } from './read-words';
@@ -46,6 +46,16 @@ function hasOtherSense(covered: Word[], unexplained: Word[], { language }: Query
   );
 }
 
+/**
+ * Whether a whole term still names the thing, though the query has another head: keywords in any
+ * order ("oplader laptop"), its pack ("aérosol de déodorant") or a chemical's form ("gel décapant").
+ */
+function isReworded({ category }: Entry, unexplained: Word[], { head, words }: Query): boolean {
+  if (!head || words.some(isAdded)) return false;
+  if (unexplained.includes(head)) return category === 'chemicals' && isForm(head.stem);
+  return isPack(head) || words.every(({ link }) => link === 'main');
+}
+
 export function matchTerm(entry: Entry, term: Term, query: Query): Match {
   const overlap = overlapOf(term, query);
   const { covered, missing, head, quality } = overlap;
@@ -59,12 +69,10 @@ export function matchTerm(entry: Entry, term: Term, query: Query): Match {
 
   const isVerbatim = term.folded === query.folded;
   const isWhole = missing.length === 0;
-
-  const isHeadExplained = query.head !== undefined && !unexplained.includes(query.head);
-  // Bare keywords come in any order: "oplader laptop".
-  const isShuffled = isWhole && isHeadExplained && query.words.every(({ link }) => link === 'main');
   const isOtherSense = hasOtherSense(covered, unexplained, query);
-  const hasHead = !isOtherSense && (isShuffled || head.some((word) => word === query.head));
+  const isSameThing =
+    head.some((word) => word === query.head) || (isWhole && isReworded(entry, unexplained, query));
+  const hasHead = isSameThing && !isOtherSense;
 
   let score = overlap.weight + weigh(related) * RELATED_WORD_SHARE;
   score -= weigh(missing) * COST.missingWord;

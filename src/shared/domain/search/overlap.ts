@@ -1,7 +1,7 @@
 import { isPack } from './lexicon';
 import { headOf, isThing, type Query } from './query';
 import { readWords, type Word } from './read-words';
-import { QUALITY, type Reading } from './reading';
+import { QUALITY, readAs, type Reading } from './reading';
 import type { Term } from './search-index';
 
 const WEIGHT = { thing: 1, trait: 0.6, weak: 0.3 };
@@ -37,7 +37,7 @@ function readingOf(word: Word, isHead: boolean, query: Query): Reading | undefin
   const reading = found?.words[0]?.negated === word.negated ? found : undefined;
   if (reading?.quality === QUALITY.exact || !word.trait || isHead) return reading;
   const alike = query.words.find(({ trait }) => trait === word.trait);
-  return alike ? { words: [alike], quality: QUALITY.slip } : reading;
+  return alike ? readAs(alike, word.stem, QUALITY.slip) : reading;
 }
 
 export function overlapOf(term: Term, query: Query): Overlap {

@@ -22,6 +22,9 @@ const IRREGULAR_ENDING = new RegExp(`(${[...IRREGULAR_PLURALS.keys()].join('|')}
 const DIMINUTIVE =
   /(?:(?<=ll|nn|mm|rr|ng)etje|(?<=[lnrw]|ij|[eu]i)(?<!aar|[^a]an|hur|hir|lin)tje|(?<=[eou][eio]m)pje|(?<=...)je)$/;
 
+// The e of "boxes", "cassée" and "vochtige".
+const INFLECTED_E = /(x|[cs]h|ss|o|[^u]e|..ig|lijk|...end|erd)e$/;
+
 /** Folded words, with digits apart from letters so that `PP5` and `05 PP` read alike. */
 export function tokenize(text: string): string[] {
   return foldText(text).match(/[a-z]+|[1-9]\d*|0\b/g) ?? [];
@@ -58,5 +61,5 @@ export function stem(word: string): string {
   key = key.replace(IRREGULAR_ENDING, (ending) => IRREGULAR_PLURALS.get(ending) ?? ending);
   if (key.endsWith('je')) key = dropDoubledEnd(key.replace(DIMINUTIVE, ''));
   if (key.endsWith('en')) key = dropPluralEn(key);
-  return key.endsWith('e') ? key.replace(/(x|[cs]h|ss|o|[^u]e)e$/, '$1') : dropPluralS(key);
+  return key.endsWith('e') ? key.replace(INFLECTED_E, '$1') : dropPluralS(key);
 }

@@ -1,8 +1,9 @@
 import type { Language } from '../text';
 import { splitDutch, splitEnglish, splitOffHead } from './compounds';
+import { withOtherEnds } from './lexicon';
 import type { Word } from './read-words';
 import { asTyped, QUALITY, readAs, type Reading } from './reading';
-import type { SearchIndex } from './search-index';
+import { isKnown, type SearchIndex } from './search-index';
 import { corrections } from './spelling';
 
 /** A shorter end may be chance: "together" is no ether. */
@@ -16,15 +17,18 @@ export interface ReadWord {
   readings: Reading[];
 }
 
-/** The likeliest sense comes first: a compound, half a word, a slip, then a known end. */
-function interpret(word: Word, completed: Reading[], index: SearchIndex): ReadWord {
-  const parts = splitDutch(word, index) ?? splitEnglish(word, index);
-  if (parts) {
-    const whole = completed.map((reading) => ({ ...reading, words: parts }));
-    return { words: parts, readings: [...parts.flatMap(asTyped), ...whole] };
-  }
-  if (completed.length > 0) return { words: [word], readings: completed };
+function asSynonym(word: Word, index: SearchIndex): ReadWord | undefined {
+  const key = withOtherEnds(word.stem).find((other) => isKnown(index, other));
+  return key ? { words: [word], readings: [readAs(word, key, QUALITY.synonym)] } : undefined;
+}
 
+function asCompound(words: Word[], completed: Reading[]): ReadWord {
+  const whole = completed.map((reading) => ({ ...reading, words }));
+  return { words, readings: [...words.flatMap(asTyped), ...whole] };
+}
+
+/** A sure slip comes before a known end, and a known end before a guess at the spelling. */
+function asNearestWord(word: Word, index: SearchIndex): ReadWord {
   const corrected = corrections(word, index);
   const isSlip = corrected.some(({ quality }) => quality === QUALITY.slip);
   const [start, head] = isSlip ? [] : splitOffHead(word, index);
@@ -41,9 +45,18 @@ export function readUnknown(
   language: Language,
   index: SearchIndex,
 ): ReadWord {
-  const { words, readings } = interpret(word, completed, index);
+  const synonym = asSynonym(word, index);
+  if (synonym) return synonym;
+
+  const mayBeForeign = word.text.length >= MIN_FOREIGN_LENGTH;
+  const dutch = language === 'nl' || mayBeForeign ? splitDutch(word, index) : undefined;
+  const parts = dutch ?? splitEnglish(word, index);
+  if (parts) return asCompound(parts, completed);
+
+  const { words, readings } =
+    completed.length > 0 ? { words: [word], readings: completed } : asNearestWord(word, index);
   const doubtForeign = (reading: Reading): Reading =>
-    word.text.length >= MIN_FOREIGN_LENGTH || index.vocabulary[language].has(reading.key)
+    mayBeForeign || index.vocabulary[language].has(reading.key)
       ? reading
       : { ...reading, quality: Math.min(reading.quality, QUALITY.completion) };
   return { words, readings: readings.map(doubtForeign) };

@@ -4,6 +4,6 @@ export * from './browse';
 export * from './classification';
 export * from './local-container';
 export { listMarks, type Mark, type MarkGroup, type MarkId } from './marks';
-export { MAX_QUERY_LENGTH, prepareSearch, searchGuide, type SearchResult } from './search-guide';
+export { MAX_QUERY_LENGTH, prepareSearch, searchGuide } from './search-guide';
 export type { GuideContext, SortOutcome, SortRule } from './sort-rule';
 export * from './stream-contents';
