@@ -68,6 +68,8 @@ describe('searchGuide', () => {
     ['jumper with led lights', 'electronics'],
     ['trottinette sans moteur', 'park'],
     ['souche', 'garden'],
+    ['plastic egg carton', 'pmd'],
+    ['plastic rond een tijdschrift', 'pmd'],
     ['boîte de médicaments', 'medicine'],
     ['boîte de médicaments vide', 'paper'],
     ['pizza box with grease stains', 'residual'],

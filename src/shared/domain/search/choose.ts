@@ -1,7 +1,7 @@
 import type { ItemState } from '../guide';
 import { isCertain } from './certainty';
 import { isBag, isBareContainer, othersNamed, type Evidence } from './evidence';
-import { isPack } from './lexicon';
+import { isPack, type Trait } from './lexicon';
 import type { Match } from './match-term';
 import { isAdded } from './read-words';
 import { QUALITY } from './reading';
@@ -94,11 +94,21 @@ function subjectOf(best: Match, { query: { head }, matches }: Evidence): Match {
   return matches.find((match) => match.isWhole && match.head.includes(head)) ?? best;
 }
 
+/** A material that the query adds overrules one in the item's name: "plastic egg carton". */
+function stateOf(
+  { entry, covered }: Match,
+  { query: { traits } }: Evidence,
+): ItemState | undefined {
+  const isInName = (trait: Trait): boolean =>
+    isMaterial(trait) && covered.some((word) => word.trait === trait);
+  const added = traits.filter((trait) => !isInName(trait));
+  return stateNamed(entry.states, added.some(isMaterial) ? added : traits);
+}
+
 export function choose(best: Match, evidence: Evidence): Choice {
   const match = subjectOf(best, evidence);
   const beside =
     !match.isVerbatim && (hazardBeside(match, evidence) ?? productInside(match, evidence));
   if (beside) return beside;
-  const state = stateNamed(match.entry.states, evidence.query.traits);
-  return { match, state, isSure: isCertain(match, evidence) };
+  return { match, state: stateOf(match, evidence), isSure: isCertain(match, evidence) };
 }

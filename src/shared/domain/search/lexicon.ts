@@ -4,7 +4,7 @@ import { lazy, type ItemState } from '../guide';
 import { stem, tokenize } from './stem';
 
 /** What a query can say about an item: one of its states, or something that overrules them. */
-export type Trait = ItemState | 'compostable' | 'gas-fired' | 'oversize';
+export type Trait = ItemState | 'compostable' | 'gas-fired' | 'outer-film' | 'oversize';
 
 /**
  * `filler` means nothing, and `weak` (colours, rooms, shops) only as part of an item's term.

@@ -1,5 +1,5 @@
 import type { ItemState } from '../guide';
-import type { SortStreamId } from '../streams';
+import { SORT_STREAM_IDS, type SortStreamId } from '../streams';
 import type { Trait } from './lexicon';
 
 const MATERIALS: readonly Trait[] = [
@@ -32,8 +32,14 @@ const DECISIVE_STATES: readonly ItemState[] = [
   'deposit',
 ];
 
+function allBut(streamId: SortStreamId): SortStreamId[] {
+  return SORT_STREAM_IDS.filter((id) => id !== streamId);
+}
+
 /** A trait that bars an item from its usual stream hands it to a general item. The first wins. */
 const TAKEOVERS: readonly { trait: Trait; from: SortStreamId[]; itemId: string }[] = [
+  { trait: 'electric', from: allBut('electronics'), itemId: 'electrical-appliance' },
+  { trait: 'outer-film', from: allBut('pmd'), itemId: 'plastic-film' },
   { trait: 'safety-cap', from: ['pmd', 'glass', 'residual'], itemId: 'safety-cap-pack' },
   { trait: 'deposit', from: ['glass'], itemId: 'deposit-bottle' },
   { trait: 'oversize', from: ['pmd'], itemId: 'large-plastic-drum' },
@@ -45,7 +51,6 @@ const TAKEOVERS: readonly { trait: Trait; from: SortStreamId[]; itemId: string }
   { trait: 'metal', from: ['residual', 'bulky'], itemId: 'scrap-iron' },
   { trait: 'wood', from: ['bulky'], itemId: 'timber' },
 ];
-const ANY_APPLIANCE = 'electrical-appliance';
 
 /** The streams that an item is unlikely to stay in once it has the trait. */
 const CLASHES: Partial<Record<Trait, readonly SortStreamId[]>> = {
@@ -94,7 +99,6 @@ export function stateNamed(
 
 /** The general item whose answer the traits put before the item's own, if any. */
 export function takeoverId(traits: readonly Trait[], streamId: SortStreamId): string | undefined {
-  if (traits.includes('electric') && streamId !== 'electronics') return ANY_APPLIANCE;
   return TAKEOVERS.find(({ trait, from }) => traits.includes(trait) && from.includes(streamId))
     ?.itemId;
 }
