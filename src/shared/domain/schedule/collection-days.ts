@@ -19,11 +19,14 @@ export function toCollectionDays(collections: readonly Collection[]): Collection
   return days;
 }
 
-/** The date to prepare for. In the evening, tomorrow's bags matter more than this morning's. */
-export function leadingDate(
-  [first, second]: readonly CollectionDay[],
-  now: Date,
-): IsoDate | undefined {
+/**
+ * The date to prepare for. In the evening, tomorrow's bags matter more than this morning's, and a
+ * truck that comes anyway matters more than one that must be booked.
+ */
+export function leadingDate(days: readonly CollectionDay[], now: Date): IsoDate | undefined {
+  const [first = days[0], second] = days.filter(({ collections }) =>
+    collections.some(({ onRequest }) => !onRequest),
+  );
   if (!first || second?.date !== shiftDate(belgianDate(now), 1)) return first?.date;
   const time = belgianClockTime(now);
   const stillToGoOut = first.collections.some(
