@@ -10,5 +10,5 @@ module.exports = {
   // Route types are generated from the root project, which holds the routes.
   experiments: { ...experiments, typedRoutes: false },
   platforms: ['web', 'ios', 'android'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single' },
 };
