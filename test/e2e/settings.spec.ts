@@ -138,3 +138,17 @@ test('the language changes screens, answers and reminders at once', async ({ pag
   await expect(visibleText(page, 'Veldstraat 12, 9000 Gand')).toBeVisible();
   await expect(heading(page, 'Vendredi 15 janvier')).toBeVisible();
 });
+
+test('a double tap on Back closes one screen', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await press(page, /^About Sortenda/);
+
+  await button(page, 'Back').evaluate((back) => {
+    back.click();
+    back.click();
+  });
+
+  await expect(visibleText(page, 'Who receives what')).toBeHidden();
+  await expect(heading(page, 'Settings')).toBeVisible();
+});

@@ -6,10 +6,11 @@ import { OwnDayFields, useOwnDayForm } from '@/features/own-day-form';
 import type { OwnDay } from '@/shared/domain/schedule';
 import { putOwnDay, removeOwnDay, saveRhythm, useOwnDaysStore } from '@/shared/stores/own-days';
 import { useProfile } from '@/shared/stores/profile';
-import { Button, goBack, Screen, ScreenHeader, showToast } from '@/shared/ui';
+import { Button, Screen, ScreenHeader, showToast, useGoBack } from '@/shared/ui';
 
 export function OwnDayScreen(): ReactElement {
   const { t } = useTranslation(['ownDays', 'common']);
+  const goBack = useGoBack();
   const profile = useProfile();
   const { id } = useLocalSearchParams<{ id?: string }>();
   // Read once, so that a removed day's screen does not change while it slides away.

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ADDRESS_STEPS, AddressStep, useAddressForm } from '@/features/address-form';
 import { hasStreet, type Home, isSamePlace } from '@/shared/domain/address';
 import { moveHome, useProfile } from '@/shared/stores/profile';
-import { goBack, useSteps } from '@/shared/ui';
+import { useGoBack, useSteps } from '@/shared/ui';
 
 export function AddressScreen(): ReactElement {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const profile = useProfile();
   const form = useAddressForm(profile);
   const { current, goTo, ...progress } = useSteps(ADDRESS_STEPS);

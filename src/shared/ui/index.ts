@@ -23,5 +23,6 @@ export * from './text-field';
 export * from './text';
 export * from './toast';
 export * from './use-announcement';
+export * from './use-go-back';
 export * from './use-text-scale';
 export * from './use-steps';

@@ -1,20 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from './button';
 import { Text } from './text';
+import { useGoBack } from './use-go-back';
 
-/** A screen opened from a link has nothing behind it, so it goes to the calendar. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
-export function BackButton({ onPress = goBack }: { onPress?: () => void }): ReactElement {
+export function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
-  return <IconButton icon="arrow-left" label={t('back')} onPress={onPress} />;
+  const goBack = useGoBack();
+  return <IconButton icon="arrow-left" label={t('back')} onPress={onPress ?? goBack} />;
 }
 
 interface ScreenHeaderProps {
