@@ -7,7 +7,7 @@ import { round, weekly } from '../../support/rounds';
 const HALF_A_YEAR = weekly('2027-01-13', 'pmd', 26);
 const failing = (failure) => () => Promise.reject(new ServiceError(failure, 'Made up'));
 
-test('field reports 19 and 22: dates and reminders outlast 90 days of failures and restarts', async () => {
+test('dates and reminders outlast 90 days of failures and restarts', async () => {
   const phone = await phoneInUse(publishing(HALF_A_YEAR));
   phone.feed.mockImplementation(failing('unreachable'));
 
@@ -37,7 +37,7 @@ test('an empty reply neither wipes the dates nor counts as an update', async () 
   expect(failureOf(phone.cached().error)).toBe('no-calendar');
 });
 
-test('field report 2: a full reply replaces the window, so a cancelled round goes', async () => {
+test('a full reply replaces the window, so a cancelled round goes', async () => {
   const phone = await phoneInUse(
     publishing([round('2027-01-14', 'paper'), round('2027-01-15', 'pmd')]),
   );
@@ -48,7 +48,7 @@ test('field report 2: a full reply replaces the window, so a cancelled round goe
   expect(phone.reminders()).toEqual(['2027-01-14 19:00 Tomorrow: PMD']);
 });
 
-test('field report 20: asks once a day, and waits an hour after a failure, also over a restart', async () => {
+test('asks once a day, and waits an hour after a failure, also over a restart', async () => {
   const phone = await phoneInUse(publishing(HALF_A_YEAR));
   phone.feed.mockClear().mockImplementation(failing('bad-reply'));
   const requestsAfter = async (hours) => {
@@ -96,7 +96,7 @@ test('a failed refresh is repeated when the network comes back', async () => {
   expect(phone.cached().status).toBe('success');
 });
 
-test('field report 9: next year appears once it is published', async () => {
+test('next year appears once it is published', async () => {
   const phone = await phoneInUse(publishing([round('2027-01-13', 'pmd')]));
   phone.wait(48);
   await phone.foreground();
@@ -108,7 +108,7 @@ test('field report 9: next year appears once it is published', async () => {
   expect(phone.reminders()).toEqual(['2027-01-19 19:00 Tomorrow: Glass']);
 });
 
-test('field report 16: ids found again after a merger are kept, and so is the cache', async () => {
+test('ids found again after a merger are kept, and so is the cache', async () => {
   const street = { id: 'merged', name: 'Veldstraat', areaId: '9000-99999' };
   const phone = await phoneInUse(publishing(HALF_A_YEAR, street));
   phone.feed.mockImplementation(failing('unreachable'));

@@ -9,7 +9,7 @@ const eraseAll = (phone) =>
     await app.eraseCalendar(phone.services);
   });
 
-test('field report 1: a moved round loses its old reminder and says that it moved', async () => {
+test('a moved round loses its old reminder and says that it moved', async () => {
   const phone = await phoneInUse(publishing(PMD_TOMORROW));
   phone.feed.mockImplementation(
     publishing([round('2027-01-14', 'pmd', { movedFrom: '2027-01-13' })]),
@@ -23,7 +23,7 @@ test('field report 1: a moved round loses its old reminder and says that it move
   );
 });
 
-test('field reports 6 to 8: a switch outlasts a gap and a new name, and a new stream is on', async () => {
+test('a switch outlasts a gap and a new name, and a new stream is on', async () => {
   const phone = await phoneInUse(publishing([round('2027-01-13', 'garden')]));
   await phone.act((app) => app.changeReminderSetting('garden', { enabled: false }));
   phone.feed.mockImplementation(publishing(PMD_TOMORROW));
@@ -39,7 +39,7 @@ test('field reports 6 to 8: a switch outlasts a gap and a new name, and a new st
   expect(phone.reminders()).toEqual(['2027-01-14 19:00 Tomorrow: Glass']);
 });
 
-test('field report 17: words the put-out window, the nudge, and a round to book', async () => {
+test('words the put-out window, the nudge, and a round to book', async () => {
   const phone = await phoneInUse(
     publishing([
       round('2027-01-13', 'pmd', SAME_EVENING),
