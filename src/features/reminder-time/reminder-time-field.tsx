@@ -30,6 +30,7 @@ export function ReminderTimeField({ value, onChange }: ReminderTimeFieldProps): 
     <View role="group" aria-label={t('time.label')} className="flex-row gap-3">
       <View className="flex-1">
         <Select
+          className="grow"
           label={t('time.hour')}
           options={HOURS}
           value={hour}
@@ -38,6 +39,7 @@ export function ReminderTimeField({ value, onChange }: ReminderTimeFieldProps): 
       </View>
       <View className="flex-1">
         <Select
+          className="grow"
           label={t('time.minute')}
           options={MINUTES}
           value={minute}

@@ -12,9 +12,10 @@ export function Select<Value extends string>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  className = '',
+}: ChoiceProps<Value> & { className?: string }): ReactElement {
   return (
-    <View className="grow gap-2">
+    <View className={`gap-2 ${className}`}>
       <Text variant="eyebrow" tone="muted" aria-hidden>
         {label}
       </Text>
