@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Whereabouts } from '@/shared/domain/geo';
 import { useLinks } from '@/shared/hooks/use-links';
-import { Banner, Icon, Text } from '@/shared/ui';
+import { Banner, IconLine } from '@/shared/ui';
 
 interface WhereaboutsNoteProps {
   state: Whereabouts['state'];
@@ -19,12 +18,9 @@ export function WhereaboutsNote({ state, town, onLocate }: WhereaboutsNoteProps)
 
   if (state === 'near-home' || state === 'locating') {
     return (
-      <View className="flex-row items-center gap-2">
-        <Icon name={state === 'locating' ? 'crosshairs' : 'crosshairs-gps'} size={16} />
-        <Text variant="caption" tone="muted" className="shrink">
-          {t(`location.${state}`, { town })}
-        </Text>
-      </View>
+      <IconLine icon={state === 'locating' ? 'crosshairs' : 'crosshairs-gps'}>
+        {t(`location.${state}`, { town })}
+      </IconLine>
     );
   }
   if (state === 'away')
